@@ -1,0 +1,83 @@
+import type { ActivityState } from '@classroom/domain/activity-state';
+import type { Watch } from '@classroom/domain/snapshot';
+
+import type { ReadonlyStore } from '../device/readonly-store';
+import type { WatchLink } from './watch-link';
+
+export type BluetoothStatus =
+  /** Nothing has needed Bluetooth yet, or the adapter has not reported its state. */
+  | 'unknown'
+  | 'requestingPermission'
+  | 'denied'
+  | 'poweredOff'
+  | 'unsupported'
+  | 'locationOff'
+  | 'ready';
+
+export interface WatchMonitorState {
+  bluetoothStatus: BluetoothStatus;
+  /** A watch without an entry is in the state of `INITIAL_WATCH_LINK`. */
+  linksByWatchId: Record<string, WatchLink>;
+  /** Targets that have no connection because of the app's or the device's connection limit. */
+  overLimitWatchIds: string[];
+}
+
+export interface DiscoveredWatch {
+  deviceId: string;
+  /** Null when the advertisement has no `CW` name. */
+  shortId: string | null;
+  rssi: number | null;
+  /** The account's watch that the advertisement matches, or null for a new watch. */
+  watchId: string | null;
+}
+
+export interface PairingState {
+  /** `pending` while a requested scan waits for Bluetooth to become ready. */
+  scanStatus: 'idle' | 'pending' | 'scanning' | 'ended';
+  /** In order of discovery, so that rows never move under a finger. */
+  discoveredWatches: DiscoveredWatch[];
+}
+
+export interface ActivityReading {
+  watchId: string;
+  state: ActivityState;
+  sequenceNumber: number;
+  receivedAtMs: number;
+}
+
+export interface WatchTargets {
+  ownedWatches: Watch[];
+  /** The watches to keep connected, in order of priority. */
+  targetWatchIds: string[];
+  /** When false, existing connections stay, but no scan or attempt starts for a missing target. */
+  isConnectingEnabled: boolean;
+}
+
+export type IdentifyResult =
+  { status: 'identified'; hardwareId: string; shortId: string } | { status: 'failed' };
+
+export interface WatchPairing {
+  store: ReadonlyStore<PairingState>;
+  /** Requests the permission if necessary, clears the results and scans for 30 s. */
+  startScan: () => void;
+  stopScan: () => void;
+  /** Connects to `deviceId` and reads its identity. Never rejects. */
+  identifyWatch: (deviceId: string) => Promise<IdentifyResult>;
+  /** Stops the scan, clears the results and releases the watch being paired. */
+  closePairing: () => void;
+}
+
+export interface WatchMonitor {
+  store: ReadonlyStore<WatchMonitorState>;
+  pairing: WatchPairing;
+  setTargets: (targets: WatchTargets) => void;
+  /** Calls `listener` for each accepted packet. Returns the unsubscribe function. */
+  subscribeToReadings: (listener: (reading: ActivityReading) => void) => () => void;
+  /** Drops the watch's last state, so that it cannot appear under the watch's next student. */
+  clearReading: (watchId: string) => void;
+  /** Retries at once, also for an owned watch that is not a target. */
+  reconnectWatch: (watchId: string) => void;
+  /** Prompts for the permission where the system allows it. Resolves to whether it is granted. */
+  requestPermission: () => Promise<boolean>;
+  dispose: () => void;
+}

@@ -1,0 +1,5 @@
+export interface Toast {
+  kind: 'success' | 'error';
+  /** One short sentence: Android shows at most two lines. */
+  message: string;
+}

@@ -1,0 +1,10 @@
+import type { CreateMutation, DeleteMutation, UpdateMutation } from '@classroom/domain/mutation';
+import type { SyncResponse } from '@classroom/domain/sync-response';
+
+/** One account's rows on the backend. Each method rejects with a `RequestError`. */
+export interface DataStore {
+  listRows: () => Promise<SyncResponse>;
+  createRows: (mutation: CreateMutation) => Promise<SyncResponse>;
+  updateRows: (mutation: UpdateMutation) => Promise<SyncResponse>;
+  deleteRow: (mutation: DeleteMutation) => Promise<SyncResponse>;
+}
