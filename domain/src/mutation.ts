@@ -103,3 +103,5 @@ export type CreateMutation = z.infer<typeof createMutationSchema>;
 export type UpdateMutation = z.infer<typeof updateMutationSchema>;
 export type DeleteMutation = z.infer<typeof deleteMutationSchema>;
 export type Mutation = z.infer<typeof mutationSchema>;
+export type CreatedRow<Table> = Extract<CreateMutation, { table: Table }>['rows'][number];
+export type UpdatedRow<Table> = Extract<UpdateMutation, { table: Table }>['rows'][number];
