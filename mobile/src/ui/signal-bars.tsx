@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+const BAR_HEIGHTS = [5, 8, 12, 16];
+
+interface SignalBarsProps {
+  barCount: number;
+  color: string;
+  width?: number;
+}
+
+export function SignalBars({ barCount, color, width = 20 }: SignalBarsProps): ReactNode {
+  return (
+    <View role="img" aria-label={`Signal ${barCount} of ${BAR_HEIGHTS.length} bars`}>
+      <Svg width={width} height={width * 0.8} viewBox="0 0 20 16">
+        {BAR_HEIGHTS.map((height, index) => (
+          <Rect
+            key={height}
+            x={index * 5.4}
+            y={16 - height}
+            width={3.8}
+            height={height}
+            rx={1.9}
+            fill={color}
+            opacity={index < barCount ? 1 : 0.28}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
