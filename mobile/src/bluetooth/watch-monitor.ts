@@ -12,6 +12,8 @@ export type BluetoothStatus =
   | 'poweredOff'
   | 'unsupported'
   | 'locationOff'
+  /** The system refuses to scan. Switching Bluetooth off and on is the usual remedy. */
+  | 'scanFailed'
   | 'ready';
 
 export interface WatchMonitorState {

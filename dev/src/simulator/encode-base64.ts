@@ -1,0 +1,3 @@
+export function encodeBase64(bytes: Iterable<number>): string {
+  return btoa(String.fromCharCode(...bytes));
+}
