@@ -1,4 +1,4 @@
-import type { ApiError } from './api-error';
+import { API_ERRORS, type ApiError } from './api-error';
 
 export type RequestFailure =
   | { kind: 'offline' }
@@ -17,4 +17,14 @@ export class RequestError extends Error {
     this.name = 'RequestError';
     this.failure = failure;
   }
+}
+
+/** Returns the failure that `error` carries. Any other error counts as `unavailable`. */
+export function getRequestFailure(error: unknown): RequestFailure {
+  return error instanceof RequestError ? error.failure : { kind: 'unavailable' };
+}
+
+export function isInvalidTokenFailure(failure: RequestFailure): boolean {
+  const { status, code } = API_ERRORS.invalidToken;
+  return failure.kind === 'refused' && failure.status === status && failure.code === code;
 }
