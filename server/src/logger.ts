@@ -1,0 +1,24 @@
+import type { FastifyRequest } from 'fastify';
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+/** Logs the route pattern instead of the URL, which can hold a reset token. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+/** Omits the message: PostgreSQL quotes row values in it, and SMTP servers quote recipients. */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) {
+    return { type: typeof error };
+  }
+  return {
+    type: error.constructor.name,
+    code: 'code' in error ? error.code : undefined,
+    stack: error.stack?.match(/(?<=^ {4}at ).+/gm),
+  };
+}
+
+/** Returns a JSON logger whose `req` and `err` fields hold no personal data. */
+export function createLogger(destination: DestinationStream): Logger {
+  return pino({ serializers: { req: serializeRequest, err: serializeError } }, destination);
+}

@@ -1,0 +1,28 @@
+import { createTransport } from 'nodemailer';
+
+import type { Config } from '../config';
+
+const SMTP_TIMEOUT_MS = 15_000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  sendMail: (mail: Mail) => Promise<unknown>;
+}
+
+export function createMailer(config: Config): Mailer {
+  return createTransport(
+    {
+      url: config.SMTP_URL,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from: config.MAIL_FROM },
+  );
+}

@@ -1,0 +1,23 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+
+import type { FastifyPluginAsync } from 'fastify';
+
+import { STYLE_SHEET } from './style-sheet';
+
+const FONT_MODULE_ID = '@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2';
+
+/** Serves the reset page's style sheet and font, so that the page contacts no third party. */
+export const staticAssetRoutes: FastifyPluginAsync = async (app) => {
+  const font = await readFile(createRequire(import.meta.url).resolve(FONT_MODULE_ID));
+  const assets = [
+    { url: '/assets/page.css', contentType: 'text/css; charset=utf-8', content: STYLE_SHEET },
+    { url: '/assets/figtree.woff2', contentType: 'font/woff2', content: font },
+  ];
+
+  for (const { url, contentType, content } of assets) {
+    app.get(url, { schema: { hide: true } }, (_request, reply) =>
+      reply.type(contentType).header('Cache-Control', 'public, max-age=3600').send(content),
+    );
+  }
+};

@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+
+import { addDefaultUser } from '@classroom/server/src/database/add-default-user';
+import { Client } from 'pg';
+
+/** The connection through which tests create and drop their own databases. */
+export const ADMIN_DATABASE_URL = addDefaultUser(
+  process.env.DATABASE_URL || 'postgres://localhost:5432/postgres',
+);
+
+export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
+
+export async function connectToDatabase(databaseUrl: string) {
+  const client = new Client({ connectionString: databaseUrl });
+  await client.connect();
+  return client;
+}
+
+/** Runs `text` on a connection of its own, and returns the rows of its last statement. */
+export async function runQuery(databaseUrl: string, text: string, values?: unknown[]) {
+  const client = await connectToDatabase(databaseUrl);
+  try {
+    const results = [await client.query(text, values)].flat();
+    return results.at(-1)?.rows ?? [];
+  } finally {
+    await client.end();
+  }
+}
+
+function generateIdentifier() {
+  return `classroom_test_${randomBytes(8).toString('hex')}`;
+}
+
+/** Creates a role that can log in and has no other privilege. */
+export async function createTestRole() {
+  const name = generateIdentifier();
+  const password = randomBytes(16).toString('hex');
+  await runQuery(ADMIN_DATABASE_URL, `create role ${name} login password '${password}'`);
+
+  return {
+    name,
+    /** Returns `databaseUrl` with this role's credentials. */
+    getDatabaseUrl(databaseUrl: string) {
+      const url = new URL(databaseUrl);
+      url.searchParams.set('user', name);
+      url.searchParams.set('password', password);
+      return url.href;
+    },
+    async drop() {
+      await runQuery(ADMIN_DATABASE_URL, `drop role ${name}`);
+    },
+  };
+}
+
+/** Creates an empty database, which a server migrates when it starts. */
+export async function createTestDatabase({ owner = 'default' } = {}) {
+  const name = generateIdentifier();
+  await runQuery(ADMIN_DATABASE_URL, `create database ${name} owner ${owner}`);
+  const url = new URL(ADMIN_DATABASE_URL);
+  url.pathname = `/${name}`;
+
+  return {
+    url: url.href,
+    query: (text: string, values?: unknown[]) => runQuery(url.href, text, values),
+    async drop() {
+      await runQuery(ADMIN_DATABASE_URL, `drop database ${name} with (force)`);
+    },
+  };
+}
