@@ -6,9 +6,8 @@ import { startServer } from './start-server';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
-const logger = createLogger(process.stdout);
-
-try {
+async function main(): Promise<void> {
+  const logger = createLogger(process.stdout);
   const server = await startServer(parseConfig(process.env), logger);
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
     if (err) {
@@ -17,7 +16,9 @@ try {
     logger.info({ signal }, 'Shutting down');
     await server.stop();
   });
-} catch (error) {
+}
+
+main().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
-}
+});

@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 
 import type { FastifyPluginAsync } from 'fastify';
 
 import { STYLE_SHEET } from './style-sheet';
 
-const FONT_MODULE_ID = '@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2';
+const FONT_PATH =
+  require.resolve('@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2');
 
 /** Serves the reset page's style sheet and font, so that the page contacts no third party. */
 export const staticAssetRoutes: FastifyPluginAsync = async (app) => {
-  const font = await readFile(createRequire(import.meta.url).resolve(FONT_MODULE_ID));
+  const font = await readFile(FONT_PATH);
   const assets = [
     { url: '/assets/page.css', contentType: 'text/css; charset=utf-8', content: STYLE_SHEET },
     { url: '/assets/figtree.woff2', contentType: 'font/woff2', content: font },
