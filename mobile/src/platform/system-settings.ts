@@ -1,0 +1,15 @@
+import { Linking, Platform } from 'react-native';
+
+const ANDROID_INTENT_ACTIONS = {
+  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+};
+
+export function openSystemSettings(page: 'app' | 'bluetooth' | 'location'): void {
+  // iOS has a public link only to the app's own page.
+  if (page === 'app' || Platform.OS === 'ios') {
+    void Linking.openSettings();
+  } else {
+    void Linking.sendIntent(ANDROID_INTENT_ACTIONS[page]);
+  }
+}

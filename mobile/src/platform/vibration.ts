@@ -1,0 +1,11 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { Dimensions } from 'react-native';
+
+const MIN_TABLET_WIDTH = 600;
+
+/** Returns null on a tablet: no iPad and few Android tablets have a vibration motor. */
+export function createVibrationPlayer(): (() => void) | null {
+  const { width, height } = Dimensions.get('screen');
+  if (Math.min(width, height) >= MIN_TABLET_WIDTH) return null;
+  return () => void notificationAsync(NotificationFeedbackType.Warning);
+}
