@@ -42,6 +42,7 @@ const configSchema = z.object({
       'must be * or a list of origins, such as http://localhost:8081',
     )
     .default([]),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 
 export type Config = z.infer<typeof configSchema>;

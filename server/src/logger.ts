@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { type DestinationStream, type Level, type Logger, pino } from 'pino';
 
 /** Logs the route pattern instead of the URL, which can hold a reset token. */
 function serializeRequest(request: FastifyRequest): object {
@@ -19,6 +19,7 @@ function serializeError(error: unknown): object {
 }
 
 /** Returns a JSON logger whose `req` and `err` fields hold no personal data. */
-export function createLogger(destination: DestinationStream): Logger {
-  return pino({ serializers: { req: serializeRequest, err: serializeError } }, destination);
+export function createLogger(level: Level, destination: DestinationStream): Logger {
+  const serializers = { req: serializeRequest, err: serializeError };
+  return pino({ level, serializers }, destination);
 }

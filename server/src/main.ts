@@ -7,8 +7,9 @@ import { startServer } from './start-server';
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function main(): Promise<void> {
-  const logger = createLogger(process.stdout);
-  const server = await startServer(parseConfig(process.env), logger);
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL, process.stdout);
+  const server = await startServer(config, logger);
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
     if (err) {
       logger.fatal({ err }, 'Uncaught error');

@@ -10,18 +10,19 @@ const UNREQUESTED_NOTICE = 'Didn’t ask for this? Ignore this email. Your passw
 // Some mail clients remove style sheets and SVG, so the light styles are inline and the logo is
 // made of plain boxes.
 const STYLES = {
-  body: `margin:0;padding:32px 16px;background:${LIGHT_COLORS.background};color:${LIGHT_COLORS.text};font:17px/1.45 ${FONT_FAMILY};text-align:center`,
+  body: `margin:0;background:${LIGHT_COLORS.background}`,
+  page: `padding:32px 16px;background:${LIGHT_COLORS.background};color:${LIGHT_COLORS.text};font:17px/1.45 ${FONT_FAMILY};text-align:center`,
   tile: 'display:inline-block;width:28px;height:28px;margin:0 2px;border-radius:9px',
   productName: 'margin:4px 0 24px;font-weight:600',
   card: `max-width:432px;margin:0 auto;padding:32px 24px;border-radius:20px;background:${LIGHT_COLORS.surface};overflow-wrap:anywhere`,
   heading: 'margin:0 0 12px;font-size:28px;line-height:1.15',
   button: `display:block;margin:24px 0 12px;padding:14px 16px;border-radius:16px;background:${LIGHT_COLORS.accent};color:${LIGHT_COLORS.onAccent};font-weight:600;text-decoration:none`,
-  note: `max-width:432px;margin:16px auto 0;color:${LIGHT_COLORS.mutedText};font-size:14px`,
+  note: `max-width:432px;margin:16px auto 0;padding:0 8px;color:${LIGHT_COLORS.mutedText};font-size:14px`,
   link: 'color:inherit;word-break:break-all',
 };
 
 const DARK_STYLE_SHEET = `@media (prefers-color-scheme: dark) {
-  body { background: ${DARK_COLORS.background} !important; color: ${DARK_COLORS.text} !important; }
+  body, .page { background: ${DARK_COLORS.background} !important; color: ${DARK_COLORS.text} !important; }
   .card { background: ${DARK_COLORS.surface} !important; }
   .button { background: ${DARK_COLORS.accent} !important; color: ${DARK_COLORS.onAccent} !important; }
   .note { color: ${DARK_COLORS.mutedText} !important; }
@@ -47,19 +48,21 @@ function renderHtmlBody({ email, resetUrl }: ResetMailFields): string {
     <style>${DARK_STYLE_SHEET}</style>
   </head>
   <body style="${STYLES.body}">
-    <div>${tiles.join('')}</div>
-    <p style="${STYLES.productName}">${PRODUCT_NAME}</p>
-    <div class="card" style="${STYLES.card}">
-      <h1 style="${STYLES.heading}">Reset your password</h1>
-      <div>You asked for a new password for <b>${escapeHtml(email)}</b>.</div>
-      <a class="button" style="${STYLES.button}" href="${escapedUrl}">Choose a new password</a>
-      <p class="note" style="${STYLES.note}">${LIFETIME_NOTICE}</p>
+    <div class="page" role="main" style="${STYLES.page}">
+      <div>${tiles.join('')}</div>
+      <p style="${STYLES.productName}">${PRODUCT_NAME}</p>
+      <div class="card" style="${STYLES.card}">
+        <h1 style="${STYLES.heading}">Reset your password</h1>
+        <div>You asked for a new password for <b>${escapeHtml(email)}</b>.</div>
+        <a class="button" style="${STYLES.button}" href="${escapedUrl}">Choose a new password</a>
+        <p class="note" style="${STYLES.note}">${LIFETIME_NOTICE}</p>
+      </div>
+      <p class="note" style="${STYLES.note}">${UNREQUESTED_NOTICE}</p>
+      <p class="note" style="${STYLES.note}">
+        If the button doesn’t work, open this link:<br>
+        <a style="${STYLES.link}" href="${escapedUrl}">${escapedUrl}</a>
+      </p>
     </div>
-    <p class="note" style="${STYLES.note}">${UNREQUESTED_NOTICE}</p>
-    <p class="note" style="${STYLES.note}">
-      If the button doesn’t work, open this link:<br>
-      <a style="${STYLES.link}" href="${escapedUrl}">${escapedUrl}</a>
-    </p>
   </body>
 </html>`;
 }
