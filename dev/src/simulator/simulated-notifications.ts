@@ -69,7 +69,7 @@ export function createSimulatedNotifications(
 
     connection.closeHandlers.add(({ isReported }) => {
       clearInterval(timer);
-      if (!isReported || !monitors.delete(monitor)) return;
+      if (!monitors.delete(monitor) || !isReported) return;
       for (let count = 0; count < profile.monitorErrorCount; count++) {
         listener(new SimulatedBleError(BLE_ERROR_CODES.deviceDisconnected), null);
       }

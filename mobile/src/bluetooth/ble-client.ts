@@ -1,4 +1,4 @@
-import type { ConnectionOptions, ScanOptions, State, Subscription } from 'react-native-ble-plx';
+import type { ConnectionOptions, State, Subscription } from 'react-native-ble-plx';
 
 export type AdapterState = `${State}`;
 
@@ -27,7 +27,7 @@ export interface BleClient {
   ) => Subscription;
   startDeviceScan: (
     serviceUuids: string[],
-    options: ScanOptions,
+    options: { allowDuplicates?: boolean; scanMode?: number },
     listener: BleListener<ScanResult>,
   ) => Promise<void>;
   stopDeviceScan: () => Promise<void>;

@@ -2,7 +2,9 @@ import type { ActivityState } from '@classroom/domain/activity-state';
 import type { Watch } from '@classroom/domain/snapshot';
 
 import type { ReadonlyStore } from '../device/readonly-store';
+import { type BluetoothDependencies, createBluetoothController } from './bluetooth-controller';
 import type { WatchLink } from './watch-link';
+import { getShortId } from './watch-protocol';
 
 export type BluetoothStatus =
   /** Nothing has needed Bluetooth yet, or the adapter has not reported its state. */
@@ -77,9 +79,59 @@ export interface WatchMonitor {
   subscribeToReadings: (listener: (reading: ActivityReading) => void) => () => void;
   /** Drops the watch's last state, so that it cannot appear under the watch's next student. */
   clearReading: (watchId: string) => void;
-  /** Retries at once, also for an owned watch that is not a target. */
+  /**
+   * Retries at once, also for an owned watch that is not a target. A target that is over the limit
+   * takes the slot of the last connected target.
+   */
   reconnectWatch: (watchId: string) => void;
   /** Prompts for the permission where the system allows it. Resolves to whether it is granted. */
   requestPermission: () => Promise<boolean>;
   dispose: () => void;
+}
+
+export function createWatchMonitor(dependencies: BluetoothDependencies): WatchMonitor {
+  const { store, adapter, links, scheduler, pairingScan, reconcileState } =
+    createBluetoothController(dependencies);
+
+  const pairing: WatchPairing = {
+    store: pairingScan.store,
+    startScan: () => {
+      void adapter.requestPermission();
+      pairingScan.startScan();
+    },
+    stopScan: pairingScan.stopScan,
+    identifyWatch: async (deviceId) => {
+      const hardwareId = await scheduler.startRequest({ type: 'identify', deviceId });
+      if (hardwareId === null) return { status: 'failed' };
+      return { status: 'identified', hardwareId, shortId: getShortId(hardwareId) };
+    },
+    closePairing: () => {
+      scheduler.endRequest();
+      pairingScan.resetScan();
+    },
+  };
+
+  return {
+    store,
+    pairing,
+    setTargets: (targets) => {
+      scheduler.setTargets(targets);
+      if (scheduler.hasTargets()) adapter.activate();
+      reconcileState();
+    },
+    subscribeToReadings: links.subscribeToReadings,
+    clearReading: (watchId) => links.updateLink(watchId, { activityState: null }),
+    reconnectWatch: (watchId) => {
+      const watch = scheduler.getOwnedWatches().find(({ id }) => id === watchId);
+      if (!watch) return;
+      adapter.activate();
+      void scheduler.startRequest({ type: 'reconnect', watch });
+    },
+    requestPermission: adapter.requestPermission,
+    dispose: () => {
+      adapter.dispose();
+      scheduler.setTargets({ ownedWatches: [], targetWatchIds: [], isConnectingEnabled: false });
+      pairing.closePairing();
+    },
+  };
 }
