@@ -43,31 +43,42 @@ export async function requestStatus(
   if (response.status !== expectedStatus) throw createResponseError(response);
 }
 
-async function sendRequest(
+async function sendRequest(apiUrl: string, request: ApiRequest): Promise<ApiResponse> {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const timeoutTimer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  // In Expo 57 on Android, `response.text()` never settles once the request is aborted or its
+  // connection drops. The race can be removed when it rejects instead.
+  const timeout = new Promise<never>((_resolve, reject) =>
+    signal.addEventListener('abort', reject),
+  );
+  try {
+    return await Promise.race([fetchResponse(apiUrl, request, signal), timeout]);
+  } catch {
+    throw new RequestError({ kind: signal.aborted ? 'timeout' : 'offline' });
+  } finally {
+    clearTimeout(timeoutTimer);
+  }
+}
+
+async function fetchResponse(
   apiUrl: string,
   { method, path, token, body }: ApiRequest,
+  signal: AbortSignal,
 ): Promise<ApiResponse> {
   const headers: Record<string, string> = { Accept: 'application/json' };
   if (token !== undefined) headers.Authorization = `Bearer ${token}`;
   if (body) headers['Content-Type'] = 'application/json';
 
-  const abortController = new AbortController();
-  const timeoutTimer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    const response = await fetch(apiUrl.replace(/\/$/, '') + path, {
-      method,
-      headers,
-      body: body && JSON.stringify(body),
-      // A followed redirect turns a POST into a GET, whose 404 would discard the mutation.
-      redirect: 'manual',
-      signal: abortController.signal,
-    });
-    return { status: response.status, text: await response.text() };
-  } catch {
-    throw new RequestError({ kind: abortController.signal.aborted ? 'timeout' : 'offline' });
-  } finally {
-    clearTimeout(timeoutTimer);
-  }
+  const response = await fetch(apiUrl.replace(/\/$/, '') + path, {
+    method,
+    headers,
+    body: body && JSON.stringify(body),
+    // A followed redirect turns a POST into a GET, whose 404 would discard the mutation.
+    redirect: 'manual',
+    signal,
+  });
+  return { status: response.status, text: await response.text() };
 }
 
 function createResponseError({ status, text }: ApiResponse): RequestError {

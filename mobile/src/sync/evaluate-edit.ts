@@ -4,7 +4,7 @@ import type { Snapshot } from '@classroom/domain/snapshot';
 
 import type { Toast } from '../device/toast';
 import { createOutboxEntry, listRowIds, type OutboxEntry } from './outbox-entry';
-import { createFailureToast, createRejectionToast } from './rejection-toasts';
+import { createFailureToast, createRejectionToast, LIMIT_REASONS } from './rejection-toasts';
 
 type EditResult =
   | { status: 'accepted'; entry: OutboxEntry; snapshot: Snapshot }
@@ -24,8 +24,10 @@ export function evaluateEdit(input: Mutation, visibleSnapshot: Snapshot): EditRe
 
   const entry = createOutboxEntry(mutation, visibleSnapshot);
   const { snapshot, rejections } = replayMutations(visibleSnapshot, [mutation]);
-  const isPastLimit = rejections.some(({ code }) => code === 'limit_exceeded');
-  if (snapshot !== visibleSnapshot && !isPastLimit) return { status: 'accepted', entry, snapshot };
+  if (rejections.some(({ code }) => code === 'limit_exceeded')) {
+    return { status: 'refused', toast: createFailureToast(entry, LIMIT_REASONS[mutation.table]) };
+  }
+  if (snapshot !== visibleSnapshot) return { status: 'accepted', entry, snapshot };
 
   const toast = createRejectionToast(entry, rejections);
   return toast ? { status: 'refused', toast } : { status: 'unchanged' };

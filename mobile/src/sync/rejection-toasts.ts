@@ -18,7 +18,7 @@ const REJECTION_REASONS: Record<Exclude<RejectionCode, 'limit_exceeded'>, string
   watch_not_found: 'That watch is no longer paired.',
 };
 
-const LIMIT_REASONS: Record<TableName, string> = {
+export const LIMIT_REASONS: Record<TableName, string> = {
   classes: `The limit is ${MAX_CLASSES_PER_ACCOUNT} classes.`,
   students: `The limit is ${MAX_STUDENTS_PER_CLASS} per class, ${MAX_STUDENTS_PER_ACCOUNT} in all.`,
   watches: `The limit is ${MAX_WATCHES_PER_ACCOUNT} watches.`,
