@@ -5,8 +5,8 @@ const LIGHT_BACKGROUND_COLOR = '#F6F4EF';
 const DARK_BACKGROUND_COLOR = '#12151B';
 
 function isReleaseBuild(): boolean {
-  const { EAS_BUILD_PROFILE = 'development', NODE_ENV } = process.env;
-  return EAS_BUILD_PROFILE !== 'development' || NODE_ENV === 'production';
+  const buildProfile = process.env.EAS_BUILD_PROFILE ?? 'development';
+  return buildProfile !== 'development' || process.env.NODE_ENV === 'production';
 }
 
 const ios: ExpoConfig['ios'] = {

@@ -29,10 +29,10 @@ function startExpo(port: number, apiUrl: string | null): void {
 
 runScript(async () => {
   loadEnvironmentFile();
-  const { DATABASE_URL } = process.env;
+  const databaseUrl = process.env.DATABASE_URL;
   const previewPort = await readFreePort('PREVIEW_PORT', 8081);
-  const apiUrl = DATABASE_URL
-    ? await startBackend(DATABASE_URL, await readFreePort('API_PORT', 3000))
+  const apiUrl = databaseUrl
+    ? await startBackend(databaseUrl, await readFreePort('API_PORT', 3000))
     : null;
 
   console.log(`

@@ -1,13 +1,15 @@
 import { toast } from 'burnt';
-import { AccessibilityInfo, Platform, ToastAndroid } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Toast } from '../device/toast';
 
+// burnt 0.13 passes `duration * 1000` to Android, which shows a long toast only for the value 1
+// (Toast.LENGTH_LONG). Remove this once burnt maps seconds to Android's constants.
+const ANDROID_LONG_DURATION = 0.001;
+
 export function showToast({ kind, message }: Toast): void {
   if (Platform.OS === 'android') {
-    // burnt 0.13 passes `duration * 1000` where Android expects its SHORT or LONG constant, and any
-    // other value means SHORT. Pass seconds here once burnt maps them to those constants.
-    toast({ title: message, duration: ToastAndroid.LONG / 1000 });
+    toast({ title: message, duration: ANDROID_LONG_DURATION });
     return;
   }
   // An icon takes a third of the fixed width of the iOS toast, which would truncate most errors.

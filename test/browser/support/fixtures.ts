@@ -9,11 +9,18 @@ interface TestFixtures {
   secondDevicePage: Page;
 }
 
-export const test = baseTest.extend<TestFixtures, { previewServer: PreviewServer }>({
+interface WorkerFixtures {
+  previewDirectory: string | undefined;
+  previewServer: PreviewServer;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  previewDirectory: [process.env.PREVIEW_DIRECTORY, { scope: 'worker' }],
+
   previewServer: [
-    async ({}, provideFixture) => {
-      assert(process.env.PREVIEW_DIRECTORY, 'The global setup did not set PREVIEW_DIRECTORY');
-      const previewServer = await startPreviewServer(process.env.PREVIEW_DIRECTORY);
+    async ({ previewDirectory }, provideFixture) => {
+      assert(previewDirectory, 'The global setup did not set PREVIEW_DIRECTORY');
+      const previewServer = await startPreviewServer(previewDirectory);
       await provideFixture(previewServer);
       await previewServer.stop();
     },
