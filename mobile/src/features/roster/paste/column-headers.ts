@@ -9,10 +9,12 @@ export function classifyHeader(header: string): NameColumn | null {
   if (/^(?:nameof)?(?:student|pupil|learner)s?$/.test(key)) return 'fullName';
 
   const field = key.replace(SUBJECT_PREFIX_PATTERN, '');
-  if (/^(?:(?:first|given|fore|f)names?|(?:name)?first)$/.test(field)) return 'givenName';
-  if (/^(?:(?:last|family|sur|l)names?|(?:name)?last)$/.test(field)) return 'familyName';
-  if (/^(?:(?:full|display)?names?|(?:name)?(?:lastfirst|firstlast))$/.test(field))
-    return 'fullName';
+  if (/^names?$/.test(field)) return 'fullName';
+
+  const qualifier = field.replace(/names?/g, '');
+  if (/^(?:first|given|fore)$/.test(qualifier) || field === 'fname') return 'givenName';
+  if (/^(?:last|family|sur)$/.test(qualifier) || field === 'lname') return 'familyName';
+  if (/^(?:full|display|initials)$|^(?:lastfirst|firstlast)/.test(qualifier)) return 'fullName';
   return null;
 }
 
@@ -20,7 +22,13 @@ export function classifyHeader(header: string): NameColumn | null {
 export function isTableHeader(line: string): boolean {
   const headers = line.split(/[\t|;,]| {2}/).filter((cell) => /[a-z]/i.test(cell));
   if (headers.length < 2) return false;
-  const columns = headers.map(classifyHeader);
-  // A `familyName` column alone is not sufficient: "Last" is also a surname.
-  return columns.includes('fullName') || columns.includes('givenName');
+  const nameHeaders = headers.filter((header) => classifyHeader(header) !== null);
+  return nameHeaders.length > 1 || nameHeaders.some(isNameHeader);
+}
+
+/** Returns whether `text` is the header of a name column and cannot be a surname. */
+export function isNameHeader(text: string): boolean {
+  return (
+    classifyHeader(text) !== null && !/^(?:first|given|fore|last|sur|full)$/i.test(text.trim())
+  );
 }

@@ -1,4 +1,4 @@
-import { classifyHeader } from './column-headers';
+import { isNameHeader } from './column-headers';
 
 const BRACKETED_NOTE_PATTERN = /\([^()\t]*\)|\[[^[\]\t]*\]|<[^<>\t]*>/g;
 const TOKEN_PATTERN = /[^\s,;|"]+/g;
@@ -10,7 +10,8 @@ const LIST_MARKER_PATTERN = /^(?:\d+[.-]|[a-z][.)](?=\s+\p{Lu}))/u;
 const TITLE_PATTERN =
   /\b(?:roster|classroom|homeroom|class list|s class|school|students|teacher|total|(?:mrs?|ms)\.? [a-z]+)\b/i;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'‘’`.‐-]*/gu;
-const GENERATIONAL_SUFFIX_PATTERN = /^(?:jr|sr|ii|iii|iv)\.?$/i;
+const GENERATIONAL_SUFFIX_PATTERN = /,? (?:jr|sr|ii|iii|iv)\.?(?=[, ]|$)/gi;
+const SENTENCE_END_PATTERN = /(\p{Ll}{2})\.$/u;
 
 /** Removes bracketed notes, email addresses and labels such as "Grade 3" from `text`. */
 export function removeAnnotations(text: string): string {
@@ -27,15 +28,19 @@ export function extractName(cell: string): string {
 
   const names = text
     .split(NOTE_SEPARATOR_PATTERN)
-    .filter((phrase) => !TITLE_PATTERN.test(phrase) && classifyHeader(phrase) === null)
-    .map((phrase) => phrase.split(',').map(keepNameWords).filter(Boolean).join(', '));
-  return names.find(Boolean) ?? '';
+    .filter((phrase) => !TITLE_PATTERN.test(phrase) && !isNameHeader(phrase))
+    .map((phrase) => phrase.split(',').map(extractWords).filter(Boolean).join(', '));
+  const name = names.find(Boolean) ?? '';
+  return name.replace(GENERATIONAL_SUFFIX_PATTERN, '').replace(SENTENCE_END_PATTERN, '$1');
 }
 
-function keepNameWords(text: string): string {
+/** Returns the first run of words without digits: "9001 Ava Brightwell 3 F" is "Ava Brightwell". */
+function extractWords(text: string): string {
   const spacedText = text.replaceAll(' & ', ' and ').replace(/\.(?=\p{L}{2})/gu, '. ');
-  const words = (spacedText.match(WORD_PATTERN) ?? []).filter((word) => !/\p{N}/u.test(word));
-  // On their own, "JR", "SR", "II" and "IV" are a student's initials.
-  if (/^[A-Z]{2}$/.test(words.join(' '))) return words.join(' ');
-  return words.filter((word) => !GENERATIONAL_SUFFIX_PATTERN.test(word)).join(' ');
+  const words: string[] = [];
+  for (const word of spacedText.match(WORD_PATTERN) ?? []) {
+    if (!/\p{N}/u.test(word)) words.push(word);
+    else if (words.length > 0) break;
+  }
+  return words.join(' ');
 }

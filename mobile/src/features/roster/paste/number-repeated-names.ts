@@ -1,6 +1,7 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@classroom/domain/limits';
 import { normalizeName } from '@classroom/domain/names';
 
+import { countOccurrences } from './count-occurrences';
 import { truncateName } from './truncate-name';
 
 // Leaves room for a space and five digits, enough for every name in a text of the maximum size.
@@ -12,7 +13,8 @@ const MAX_STEM_LENGTH = MAX_DISPLAY_NAME_LENGTH - 6;
  * A name that already has a number keeps it if it is free.
  */
 export function numberRepeatedNames(displayNames: string[], existingNames: string[]): string[] {
-  const repeatedStemKeys = findRepeatedKeys([...existingNames, ...displayNames].map(getStem));
+  const allNames = [...existingNames, ...displayNames];
+  const countsByStemKey = countOccurrences(allNames.map(getStem).map(getKey));
   const usedKeys = new Set(existingNames.map(getKey));
   const lastNumberByStemKey = new Map<string, number>();
 
@@ -27,22 +29,12 @@ export function numberRepeatedNames(displayNames: string[], existingNames: strin
 
   return displayNames.map(normalizeName).map((name) => {
     const stem = getStem(name);
-    const isAmbiguous = name === stem && repeatedStemKeys.has(getKey(stem));
+    const isAmbiguous = name === stem && countsByStemKey.get(getKey(stem)) !== 1;
     const needsNumber = name !== '' && (isAmbiguous || usedKeys.has(getKey(name)));
     const uniqueName = needsNumber ? appendFreeNumber(truncateName(stem, MAX_STEM_LENGTH)) : name;
     usedKeys.add(getKey(uniqueName));
     return uniqueName;
   });
-}
-
-function findRepeatedKeys(names: string[]): Set<string> {
-  const seenKeys = new Set<string>();
-  const repeatedKeys = new Set<string>();
-  for (const key of names.map(getKey)) {
-    if (seenKeys.has(key)) repeatedKeys.add(key);
-    seenKeys.add(key);
-  }
-  return repeatedKeys;
 }
 
 /** Returns `name` without its trailing number. */

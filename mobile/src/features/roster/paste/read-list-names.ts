@@ -1,61 +1,64 @@
 import type { NameOrder } from './abbreviate-name';
-import { classifyHeader } from './column-headers';
-import { extractName, removeAnnotations } from './extract-name';
+import { isNameHeader } from './column-headers';
+import { removeAnnotations } from './extract-name';
+import { extractNameCells, hasSeveralWords } from './extract-name-cells';
 import { detectDelimiter, parseRows, TYPED_COMMA } from './parse-rows';
 
+const INLINE_MARKER_PATTERN = / (?:[•·]|\d{1,3}[.)]) /;
 const CONJUNCTION_PATTERN = /(?:^| )and /i;
-const SINGLE_LETTER_PATTERN = /^[a-z]\.?$/i;
+const INITIALS_LIST_PATTERN = /^[A-Z]{2}(?: [A-Z]{2})+$/;
 
 /** Returns the names in `lines` that have no table header: a typed list or spreadsheet cells. */
 export function readListNames(lines: string[], nameOrder: NameOrder): string[] {
-  const headingIndex = lines.findIndex((line) => classifyHeader(line) === 'fullName');
-  const listLines = lines.slice(headingIndex + 1).map((line) => removeAnnotations(line).trim());
-  const delimiter = detectDelimiter(listLines);
-  const rows = parseRows(listLines, delimiter)
-    .map(extractNameCells)
-    .filter((cells) => cells.length > 0);
-
-  return combineCells(rows, delimiter, nameOrder)
-    .flatMap((name) => name.split(CONJUNCTION_PATTERN))
+  const listLines = lines
+    .slice(lines.findIndex(isNameHeader) + 1)
+    .flatMap((line) => removeAnnotations(line).trim().split(INLINE_MARKER_PATTERN));
+  return readDelimitedNames(listLines, nameOrder)
+    .flatMap((name) => name.split(INITIALS_LIST_PATTERN.test(name) ? ' ' : CONJUNCTION_PATTERN))
     .filter(Boolean);
 }
 
-function extractNameCells(cells: string[]): string[] {
-  const nameCells = cells.map(extractName).filter(Boolean);
-  const longCells = nameCells.filter((cell) => !SINGLE_LETTER_PATTERN.test(cell));
-  // Beside a complete name, a single letter is a middle initial, a list marker or a code.
-  return hasSeveralWords(longCells.join(' ')) ? longCells : nameCells;
+function readDelimitedNames(lines: string[], nameOrder: NameOrder): string[] {
+  const delimiter = detectDelimiter(lines);
+  const rows = extractNameCells(parseRows(lines, delimiter), delimiter);
+  if (hasNamePerCell(rows, delimiter)) return rows.flat();
+  return delimiter === TYPED_COMMA ? readTypedRows(rows) : readSpreadsheetRows(rows, nameOrder);
 }
 
-/** Chooses one layout for all `rows` by majority, since a single row is often ambiguous. */
-function combineCells(rows: string[][], delimiter: string, nameOrder: NameOrder): string[] {
-  const isTyped = delimiter === TYPED_COMMA;
-  const isEnumeration = isTyped || rows.length === 1 ? isTypedEnumeration : hasOnlyFullNames;
+/** Tells an enumeration or a seating chart from rows that each describe one student. */
+function hasNamePerCell(rows: string[][], delimiter: string): boolean {
   const splitRows = rows.filter((cells) => cells.length > 1);
-  if (isMajority(splitRows.filter(isEnumeration).flat(), splitRows.flat())) return rows.flat();
+  const cells = splitRows.flat();
+  const isSingleRow = rows.length === 1;
+  if (cells.every(isSingleRow ? hasSeveralWords : isCapitalizedFullName)) return true;
 
-  const firstCells = rows.flatMap((cells) => cells.slice(0, 1));
-  if (!isTyped && isMajority(firstCells.filter(hasSeveralWords), firstCells)) return firstCells;
-
-  const separator = isTyped || nameOrder === 'familyFirst' ? ', ' : ' ';
-  return rows.map((cells) => cells.slice(0, 2).join(separator));
+  const canBeEnumeration = isSingleRow || delimiter === TYPED_COMMA;
+  return canBeEnumeration && splitRows.filter(isEnumeration).flat().length > cells.length / 2;
 }
 
-/** Tells "Ava, Caleb, Elio" from the two parts of "Brightwell, Ava". */
-function isTypedEnumeration(cells: string[]): boolean {
-  const hasConjunction = cells.some((cell) => CONJUNCTION_PATTERN.test(cell));
-  return cells.length > 2 || hasConjunction || cells.every(hasSeveralWords);
+/** Where most `rows` have no comma, the text after a full name is a note and not a given name. */
+function readTypedRows(rows: string[][]): string[] {
+  const isFamilyFirstList = rows.filter((cells) => cells.length > 1).length >= rows.length / 2;
+  return rows.map((cells) => {
+    const [firstCell = ''] = cells;
+    const isFullName = !isFamilyFirstList && hasSeveralWords(firstCell);
+    return isFullName ? firstCell : cells.slice(0, 2).join(', ');
+  });
 }
 
-/** Tells a row of a seating chart from a name with a note, whose later words are in lower case. */
-function hasOnlyFullNames(cells: string[]): boolean {
-  return cells.every((cell) => / \P{Ll}/u.test(cell));
+/** Reads one column if most `rows` start with a full name, and otherwise two. */
+function readSpreadsheetRows(rows: string[][], nameOrder: NameOrder): string[] {
+  const firstCells = rows.map(([firstCell = '']) => firstCell);
+  if (firstCells.filter(hasSeveralWords).length > rows.length / 2) return firstCells;
+  return rows.map((cells) => cells.slice(0, 2).join(nameOrder === 'familyFirst' ? ', ' : ' '));
 }
 
-function hasSeveralWords(name: string): boolean {
-  return name.includes(' ');
+/** True for "Ava, Caleb, Elio"; false for "Brightwell, Ava". */
+function isEnumeration(cells: string[]): boolean {
+  return cells.length > 2 || cells.some((cell) => CONJUNCTION_PATTERN.test(cell));
 }
 
-function isMajority(matchingCells: string[], allCells: string[]): boolean {
-  return matchingCells.length > allCells.length / 2;
+/** True for "Ava Brightwell"; false for a note such as "Peanut allergy". */
+function isCapitalizedFullName(cell: string): boolean {
+  return / \P{Ll}/u.test(cell);
 }

@@ -4,7 +4,9 @@ import { detectDelimiter, parseRows } from './parse-rows';
 
 /** Returns the names in a table whose header is the first of `lines`. */
 export function readTableNames(lines: string[]): string[] {
-  const [headers = [], ...rows] = parseRows(lines, detectDelimiter(lines.slice(0, 1)));
+  // A printed report repeats its header on each page.
+  const tableLines = lines.filter((line, index) => index === 0 || line !== lines[0]);
+  const [headers = [], ...rows] = parseRows(tableLines, detectDelimiter(lines.slice(0, 1)));
   const columns = headers.map(classifyHeader);
   return rows.map((cells) => readRowName(cells, columns)).filter(Boolean);
 }
