@@ -1,3 +1,4 @@
+/** Operations take effect in call order. */
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;

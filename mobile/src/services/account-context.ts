@@ -5,7 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { ClassMonitorState } from '../activity/class-monitor';
 import type { WatchMonitorState } from '../bluetooth/watch-monitor';
-import type { RosterCommands, RosterState } from '../sync/roster-sync';
+import type { RosterCommands } from '../sync/roster-commands';
+import type { RosterState } from '../sync/roster-sync';
 import type { AccountServices } from './account-services';
 
 export const AccountContext = createContext<AccountServices | null>(null);

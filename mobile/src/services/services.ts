@@ -8,6 +8,8 @@ import type { ReadonlyStore } from '../device/readonly-store';
 import type { Toast } from '../device/toast';
 import type { DataStore } from '../sync/data-store';
 
+export type SystemSettingsPage = 'app' | 'bluetooth' | 'location';
+
 /** Everything outside the app's own code. Each entry point builds one for `<Application>`. */
 export interface Services {
   authService: AuthService;
@@ -15,7 +17,7 @@ export interface Services {
   /** Constructs the BLE manager on the first call, which raises the iOS permission prompt. */
   getBleClient: () => BleClient;
   bluetoothPermission: BluetoothPermission;
-  openSystemSettings: (page: 'app' | 'bluetooth' | 'location') => void;
+  openSystemSettings: (page: SystemSettingsPage) => void;
   tokenStorage: KeyValueStorage;
   storage: KeyValueStorage;
   deviceStatus: ReadonlyStore<DeviceStatus>;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from './text-field';
 
 /** The part of a TanStack Form field that a text field needs. */
-interface StringField {
+export interface StringField {
   state: { value: string; meta: { errors: ({ message: string } | undefined)[] } };
   handleChange: (value: string) => void;
 }

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from './icon';
 import { Pulse } from './pulse';
 import { usePalette } from './theme/use-palette';
-
-const MIN_TALL_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './use-window-size';
 
 interface IconIllustrationProps {
   icon: LucideIcon;
@@ -17,7 +16,7 @@ interface IconIllustrationProps {
 /** An icon at the center of concentric circles. */
 export function IconIllustration({ icon, isPulsing = false }: IconIllustrationProps): ReactNode {
   const { accent } = usePalette();
-  const size = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 160 : 104;
+  const size = useIsShortWindow() ? 104 : 160;
 
   return (
     <View

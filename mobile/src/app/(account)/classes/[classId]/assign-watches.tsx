@@ -1,0 +1,1 @@
+export { BulkAssignmentScreen as default } from '../../../../features/watches/bulk-assignment-screen';

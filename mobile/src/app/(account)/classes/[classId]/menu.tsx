@@ -1,0 +1,1 @@
+export { ClassMenuScreen as default } from '../../../../features/classes/class-menu-screen';

@@ -1,0 +1,1 @@
+export { DashboardOptionsScreen as default } from '../../../../features/dashboard/dashboard-options-screen';

@@ -1,0 +1,1 @@
+export { StudentSummaryScreen as default } from '../../../../../features/summary/student-summary-screen';

@@ -1,0 +1,1 @@
+export { AssignWatchScreen as default } from '../../../../features/watches/assign-watch-screen';

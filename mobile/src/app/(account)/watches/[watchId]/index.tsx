@@ -1,0 +1,1 @@
+export { WatchDetailsScreen as default } from '../../../../features/watches/watch-details-screen';

@@ -1,0 +1,1 @@
+export { WatchLabelScreen as default } from '../../../../features/watches/watch-label-screen';

@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { YStack } from 'tamagui';
+
+import { BrandMark } from '../../ui/brand-mark';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useIsShortWindow } from '../../ui/use-window-size';
+
+const MAX_FORM_WIDTH = 420;
+
+interface AuthPageProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  hasNativeHeader?: boolean;
+}
+
+export function AuthPage({
+  title,
+  subtitle,
+  hasNativeHeader = true,
+  children,
+}: AuthPageProps): ReactNode {
+  const isTall = !useIsShortWindow();
+
+  return (
+    <Screen hasNativeHeader={hasNativeHeader} maxWidth={MAX_FORM_WIDTH}>
+      <YStack
+        flexGrow={1}
+        justifyContent="center"
+        gap={isTall ? 16 : 12}
+        paddingHorizontal={8}
+        paddingBottom={isTall && hasNativeHeader ? 96 : 0}
+      >
+        <YStack alignItems="center" gap={isTall ? 12 : 4} marginBottom={isTall ? 16 : 0}>
+          <BrandMark width={isTall ? 224 : 112} />
+          <Text
+            role="heading"
+            variant={isTall ? 'largeTitle' : 'heading'}
+            textAlign="center"
+            marginTop={8}
+          >
+            {title}
+          </Text>
+          <Text color="$muted" textAlign="center">
+            {subtitle}
+          </Text>
+        </YStack>
+        {children}
+      </YStack>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { XStack } from 'tamagui';
+
+import { formatTimer } from '../../ui/format-time';
+import { TABULAR_FIGURES, Text } from '../../ui/text';
+import type { CardContentProps } from './card-content-props';
+import { RecentActivityBars } from './recent-activity-bars';
+
+const BARS_WIDTH_RATIO = 0.46;
+
+export function CardFooter({ student, cardData, layout, color }: CardContentProps): ReactNode {
+  const { fidgetMs } = cardData;
+  const { timeFontSize, padding } = layout.metrics;
+
+  return (
+    <XStack alignItems="center" justifyContent="space-between">
+      <Text
+        variant="strong"
+        flexShrink={0}
+        color={`$${color}`}
+        fontSize={timeFontSize}
+        lineHeight={Math.round(timeFontSize * 1.25)}
+        style={TABULAR_FIGURES}
+      >
+        {fidgetMs === null ? '––:––' : formatTimer(fidgetMs)}
+      </Text>
+      {fidgetMs === null ? null : (
+        <RecentActivityBars
+          student={student}
+          color={color}
+          width={Math.floor((layout.cardWidth - 2 * padding) * BARS_WIDTH_RATIO)}
+          height={timeFontSize}
+        />
+      )}
+    </XStack>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Student } from '@classroom/domain/snapshot';
+
+import { getSignalBarCount } from '../../bluetooth/signal-bars';
+import type { ConnectionStatus } from '../../bluetooth/watch-link';
+import { useClassMonitor } from '../../services/account-context';
+import { useWatchLink } from '../../services/use-watch-link';
+import { type CardStatus, getCardStatus, getDisplayState } from './card-status';
+
+export interface CardData {
+  status: CardStatus;
+  connection: ConnectionStatus;
+  signalBarCount: number;
+  /** Null while connected, so that a packet which changes nothing visible renders nothing. */
+  lastSeenAtMs: number | null;
+  /** Null when there is no total to show: zero would claim that the student was observed. */
+  fidgetMs: number | null;
+}
+
+export function useCardData({ id, classId, watchId }: Student): CardData {
+  const linkData = useWatchLink(watchId, (link) => ({
+    status: getCardStatus(watchId, link),
+    connection: link.connection,
+    signalBarCount: getSignalBarCount(link.rssi),
+    lastSeenAtMs: link.connection === 'connected' ? null : link.lastSeenAtMs,
+  }));
+  const isLive = getDisplayState(linkData.status) !== 'noData';
+  const fidgetMs = useClassMonitor((state) => {
+    const activity = state.classSessionsByClassId[classId]?.activityByStudentId[id];
+    if (activity) return activity.fidgetMs;
+    return isLive && state.runningClassId === classId ? 0 : null;
+  });
+
+  return { ...linkData, fidgetMs };
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useServices } from '../../services/app-context';
+
+interface DiscardGuard {
+  /** Turns the prompt off and calls `finish`, which saves and navigates. Later calls do nothing. */
+  finishEditing: (finish: () => void) => void;
+}
+
+/** Asks before the screen closes by Cancel, Back or a swipe while `hasUnsavedEdits` is true. */
+export function useDiscardGuard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean }): DiscardGuard {
+  const { requestConfirmation } = useServices();
+  const navigation = useNavigation();
+  const isFinishedRef = useRef(false);
+
+  async function confirmDiscard(): Promise<boolean> {
+    if (isFinishedRef.current) return true;
+    return requestConfirmation({
+      title: 'Discard changes?',
+      message: 'What you entered here hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
+
+  usePreventRemove(hasUnsavedEdits, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  function finishEditing(finish: () => void): void {
+    if (isFinishedRef.current) return;
+    isFinishedRef.current = true;
+    finish();
+  }
+
+  return { finishEditing };
+}
