@@ -19,7 +19,7 @@ function serializeError(error: unknown): object {
 }
 
 /** Returns a JSON logger whose `req` and `err` fields hold no personal data. */
-export function createLogger(level: Level, destination: DestinationStream): Logger {
+export function createLogger(destination: DestinationStream, level: Level = 'info'): Logger {
   const serializers = { req: serializeRequest, err: serializeError };
   return pino({ level, serializers }, destination);
 }

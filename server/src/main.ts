@@ -8,7 +8,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
-  const logger = createLogger(config.LOG_LEVEL, process.stdout);
+  const logger = createLogger(process.stdout, config.LOG_LEVEL);
   const server = await startServer(config, logger);
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
     if (err) {

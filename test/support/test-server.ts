@@ -50,7 +50,7 @@ export async function startServerInstance(databaseUrl: string, environment: Envi
     ...environment,
   });
   const logLines: string[] = [];
-  const logger = createLogger(config.LOG_LEVEL, { write: (line) => logLines.push(line) });
+  const logger = createLogger({ write: (line) => logLines.push(line) });
   const server = await startServer(config, logger).catch(async (error) => {
     await mailbox.stop();
     throw error;
