@@ -25,6 +25,15 @@ test.each([
   expect(newPasswordSchema.safeParse('🦊'.repeat(length)).success).toBe(isValid);
 });
 
+test.each([
+  { kind: 'a NUL character', password: 'pass\u0000word' },
+  { kind: 'a pasted line break', password: 'password\n' },
+])('rejects a password with $kind', ({ password }) => {
+  expect(newPasswordSchema.safeParse(password).error?.issues).toMatchObject([
+    { message: 'This has a hidden control character. Type it again.' },
+  ]);
+});
+
 test('keeps the outer spaces of a password', () => {
   expect(newPasswordSchema.parse(' password ')).toBe(' password ');
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
-import { countCodePoints } from './names';
+import { controlCharacterCheck, countCodePoints } from './names';
 
 const emailSchema = z
   .string()
@@ -15,6 +15,7 @@ const passwordSchema = z
   .string()
   .normalize('NFC')
   .min(1, { error: 'Enter your password.', abort: true })
+  .check(controlCharacterCheck)
   .refine(
     (password) => countCodePoints(password) <= MAX_PASSWORD_LENGTH,
     `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`,

@@ -20,14 +20,19 @@ export function areNamesEqual(firstName: string, secondName: string): boolean {
   return normalizeName(firstName).toLowerCase() === normalizeName(secondName).toLowerCase();
 }
 
+export const controlCharacterCheck = z.refine<string>(
+  (text) => !FORBIDDEN_CHARACTER_PATTERN.test(text),
+  {
+    error: 'This has a hidden control character. Type it again.',
+    abort: true,
+  },
+);
+
 function createNameSchema(maxLength: number, emptyMessage: string): z.ZodString {
   return z
     .string()
     .overwrite(normalizeName)
-    .refine((name) => !FORBIDDEN_CHARACTER_PATTERN.test(name), {
-      error: 'This has a hidden control character. Type it again.',
-      abort: true,
-    })
+    .check(controlCharacterCheck)
     .refine((name) => VISIBLE_CHARACTER_PATTERN.test(name), { error: emptyMessage, abort: true })
     .refine((name) => countCodePoints(name) <= maxLength, `Use ${maxLength} characters or fewer.`)
     .meta({ minLength: 1, maxLength });

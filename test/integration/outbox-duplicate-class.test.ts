@@ -28,7 +28,7 @@ test('names the renamed class in a toast', async () => {
 
   await phone.connectNetwork();
 
-  expect(phone.toastMessages).toEqual(['Saved as Art (2). You already have Art.']);
+  expect(phone.toastMessages).toEqual(['Name already in use. Saved as Art (2).']);
 });
 
 test('resends the create with its original updatedAt', async () => {

@@ -29,7 +29,7 @@ describe('a 200 response', () => {
     ['row_not_found', 'Couldn’t rename AB. Deleted on another device.'],
     ['row_changed', 'Couldn’t rename AB. Changed on another device.'],
     ['class_not_found', 'Couldn’t rename AB. The class no longer exists.'],
-    ['watch_not_found', 'Couldn’t rename AB. That watch is no longer paired.'],
+    ['watch_not_found', 'Couldn’t rename AB. It is no longer paired.'],
     ['limit_exceeded', 'Couldn’t rename AB. The limit is 100 per class, 2000 in all.'],
   ])('explains a %s rejection', async (code, expectedMessage) => {
     const { phone, abId, listServerRows } = await setUpDevices();

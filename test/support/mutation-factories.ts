@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   type AccountData,
   applyMutation,
@@ -9,7 +11,7 @@ import { EMPTY_SNAPSHOT, type Snapshot } from '@classroom/domain/snapshot';
 const SERVER_TIME_MS = 1000;
 
 function buildMetadata(timestampMs: number) {
-  return { mutationId: 'mutation', updatedAt: new Date(timestampMs).toISOString() };
+  return { mutationId: randomUUID(), updatedAt: new Date(timestampMs).toISOString() };
 }
 
 export function createClass(id: string, name = id, timestampMs = 0): Mutation {
@@ -17,9 +19,14 @@ export function createClass(id: string, name = id, timestampMs = 0): Mutation {
   return { operation: 'create', table: 'classes', rows, ...buildMetadata(timestampMs) };
 }
 
-/** Each student's display name is its id. */
-export function createStudents(classId: string, ids: string[], timestampMs = 0): Mutation {
-  const rows = ids.map((id, sortIndex) => ({ id, classId, displayName: id, sortIndex }));
+/** Without `name`, each student's display name is its id. */
+export function createStudents(
+  classId: string,
+  ids: string[],
+  timestampMs = 0,
+  name?: string,
+): Mutation {
+  const rows = ids.map((id, sortIndex) => ({ id, classId, displayName: name ?? id, sortIndex }));
   return { operation: 'create', table: 'students', rows, ...buildMetadata(timestampMs) };
 }
 

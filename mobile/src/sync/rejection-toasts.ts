@@ -15,7 +15,7 @@ const REJECTION_REASONS: Record<Exclude<RejectionCode, 'limit_exceeded'>, string
   row_not_found: 'Deleted on another device.',
   row_changed: 'Changed on another device.',
   class_not_found: 'The class no longer exists.',
-  watch_not_found: 'That watch is no longer paired.',
+  watch_not_found: 'It is no longer paired.',
 };
 
 export const LIMIT_REASONS: Record<TableName, string> = {
@@ -54,7 +54,7 @@ function describeAction(mutation: Mutation): string {
   if (mutation.operation === 'delete') return isWatch ? 'forget' : 'delete';
 
   const fields = Object.keys(mutation.rows[0] ?? {});
-  if (fields.includes('watchId')) return 'change the watch for';
+  if (fields.includes('watchId')) return 'set a watch for';
   if (fields.includes('sortIndex')) return 'move';
   if (fields.includes('color')) return 'change';
   return 'rename';

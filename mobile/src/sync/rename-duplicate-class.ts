@@ -33,7 +33,7 @@ export function renameDuplicateClass(
   const mutation = { ...entry.mutation, mutationId, rows: [{ ...row, name }] };
   return {
     syncDocument: { ...syncDocument, outbox: [{ ...entry, mutation }, ...laterEntries] },
-    toast: { kind: 'success', message: `Saved as ${name}. You already have ${typedName}.` },
+    toast: { kind: 'success', message: `Name already in use. Saved as ${name}.` },
   };
 }
 
