@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { styled, YStack, type YStackProps } from 'tamagui';
+import { styled, YStack } from 'tamagui';
 
 export const RowSeparator = styled(YStack, {
   height: 1,
@@ -7,11 +7,14 @@ export const RowSeparator = styled(YStack, {
   backgroundColor: '$separator',
 });
 
+interface ListGroupProps {
+  children: ReactNode;
+  role?: 'radiogroup';
+  'aria-label'?: string;
+}
+
 /** A rounded surface with a separator between its children. */
-export function ListGroup({
-  children,
-  ...props
-}: YStackProps & { children: ReactNode }): ReactNode {
+export function ListGroup({ children, ...props }: ListGroupProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (

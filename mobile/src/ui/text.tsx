@@ -9,6 +9,7 @@ export const MAX_FONT_SCALE = 2;
 export const Text = styled(TamaguiText, {
   color: '$text',
   flexShrink: 1,
+  textAlign: 'left',
   maxFontSizeMultiplier: MAX_FONT_SCALE,
   variants: {
     variant: {

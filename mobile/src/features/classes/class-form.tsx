@@ -2,7 +2,7 @@ import { MAX_CLASS_NAME_LENGTH } from '@classroom/domain/limits';
 import { classNameSchema, normalizeName } from '@classroom/domain/names';
 import { type Class, classColorSchema } from '@classroom/domain/snapshot';
 import { isDuplicateClassName } from '@classroom/domain/snapshot-queries';
-import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -50,7 +50,7 @@ export function ClassForm({
     validators: { onDynamic: schema },
     onSubmit: ({ value }): void => finishEditing(() => onSave(schema.parse(value))),
   });
-  const { name, color } = useStore(form.store, (state) => state.values);
+  const { name, color } = useSelector(form.store, (state) => state.values);
   const { finishEditing } = useDiscardGuard({
     hasUnsavedEdits: name !== initialFields.name || color !== initialFields.color,
   });
