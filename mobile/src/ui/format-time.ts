@@ -14,13 +14,13 @@ dayjs.extend(relativeTimePlugin, {
   rounding: Math.floor,
   thresholds: [
     { l: 's', r: 59, d: 'second' },
-    { l: 'm', r: 1, d: 'minute' },
+    { l: 'm', r: 119, d: 'second' },
     { l: 'mm', r: 119, d: 'minute' },
     { l: 'hh', d: 'hour' },
   ],
 });
 dayjs.updateLocale('en', {
-  relativeTime: { past: '%s ago', s: '%d sec', m: '%d min', mm: '%d min', hh: '%d hr' },
+  relativeTime: { past: '%s ago', s: '%d sec', m: '1 min', mm: '%d min', hh: '%d hr' },
 });
 
 function splitDuration(durationMs: number): { minutes: number; seconds: number } {

@@ -22,7 +22,7 @@ export function CardStateLabel({ cardData, layout, color }: CardContentProps): R
     <XStack
       flexDirection={isStacked ? 'column' : 'row'}
       alignItems={isStacked ? 'flex-start' : 'center'}
-      gap={isStacked ? 4 : glyphWidth / 5}
+      gap={isStacked ? 4 : glyphWidth / 4}
     >
       {/* The longer no-data labels need a small card's whole width. */}
       {isStacked || displayState !== 'noData' ? (

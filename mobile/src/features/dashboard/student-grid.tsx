@@ -21,9 +21,9 @@ interface StudentGridProps {
 export function StudentGrid({ students, header, ref }: StudentGridProps): ReactNode {
   const windowDimensions = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [viewport, setViewport] = useState<{ width: number; height: number } | null>(null);
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [headerHeight, setHeaderHeight] = useState(0);
-  const { width, height } = viewport ?? windowDimensions;
+  const { width, height } = viewport.width > 0 ? viewport : windowDimensions;
   const layout = computeGridLayout({
     width: width - 2 * HALO_WIDTH,
     height: height - 2 * HALO_WIDTH - headerHeight,

@@ -51,7 +51,7 @@ function ClassSummary({ classRow }: { classRow: Class }): ReactNode {
         marginTop="auto"
         paddingHorizontal={24}
       >
-        Kept until you start a new session or close the app. Never uploaded.
+        {'Kept until you start a new session or close the app.\nNever uploaded.'}
       </Text>
     </Screen>
   );

@@ -25,7 +25,7 @@ export function StudentSummaryRow({ summary }: { summary: StudentSummary }): Rea
     <Touchable
       aria-label={spokenParts.join(', ')}
       onPress={() => router.navigate(`/classes/${student.classId}/summary/${student.id}`)}
-      style={{ paddingHorizontal: 16, paddingTop: 10, paddingBottom: 12, gap: 2 }}
+      style={{ paddingHorizontal: 16, paddingTop: 10, paddingBottom: 12, gap: 4 }}
     >
       <XStack flexWrap="wrap" alignItems="center" columnGap={8}>
         <Text variant="strong">{student.displayName}</Text>
@@ -44,7 +44,7 @@ export function StudentSummaryRow({ summary }: { summary: StudentSummary }): Rea
           <Icon icon={ChevronRight} color="muted" size={16} />
         </XStack>
       </XStack>
-      <Timeline segments={timeline} height={26} />
+      <Timeline segments={timeline} height={24} />
     </Touchable>
   );
 }
