@@ -12,7 +12,9 @@ export interface OverLimit {
 export const NO_OVER_LIMIT: OverLimit = { watchIds: [], slotFreedAtMs: null };
 
 export function updateOverLimit(previous: OverLimit, state: SlotState): OverLimit {
-  const missingWatchIds = listMissingTargets(state).map(({ id }) => id);
+  // At the device's limit a pending attempt is expected to fail, so its watch stays in the list.
+  const slots = state.slots.filter((slot) => slot.hardwareId !== null || !state.isAtDeviceLimit);
+  const missingWatchIds = listMissingTargets({ ...state, slots }).map(({ id }) => id);
   if (state.isAtDeviceLimit || !hasAvailableSlot(state)) {
     return { watchIds: missingWatchIds, slotFreedAtMs: null };
   }
