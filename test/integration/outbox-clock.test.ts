@@ -48,6 +48,18 @@ test('keeps the clock offset across a restart', async () => {
   expect(phone.sendRequest).toHaveBeenLastCalledWith(matchUpdatedAt('2027-01-04T09:00:05.000Z'));
 });
 
+test('does not take a response delayed by app suspension for clock skew', async () => {
+  const { phone, abId } = await setUpDevices();
+  phone.delayResponses(HOUR_MS);
+  void phone.refreshSnapshot();
+  await advanceTime(HOUR_MS);
+
+  phone.commands.renameStudent(abId, 'Ari');
+  await flushPromises();
+
+  expect(phone.sendRequest).toHaveBeenLastCalledWith(matchUpdatedAt('2027-01-04T10:00:00.000Z'));
+});
+
 test('keeps the order of edits when the clock is set back between them', async () => {
   const { phone, abId } = await setUpDevices();
   phone.disconnectNetwork();

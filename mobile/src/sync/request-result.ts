@@ -5,7 +5,12 @@ import type { Toast } from '../device/toast';
 import type { OutboxEntry } from './outbox-entry';
 import { createFailureToast, createRejectionToast } from './rejection-toasts';
 import { renameDuplicateClass } from './rename-duplicate-class';
-import { applyResponse, removeFirstEntry, type SyncDocument } from './sync-document';
+import {
+  applyResponse,
+  removeFirstEntry,
+  type RequestTiming,
+  type SyncDocument,
+} from './sync-document';
 
 const RETRYABLE_STATUSES = [408, 429];
 
@@ -19,16 +24,16 @@ interface CompletedRequest {
   syncDocument: SyncDocument;
   /** The first outbox entry, or undefined if the request was a list. */
   sentEntry: OutboxEntry | undefined;
-  deviceTimeMs: number;
+  timing: RequestTiming;
 }
 
 export function evaluateResponse(
   response: SyncResponse,
-  { syncDocument, sentEntry, deviceTimeMs }: CompletedRequest,
+  { syncDocument, sentEntry, timing }: CompletedRequest,
 ): RequestResult {
   const createCommit = (baseDocument: SyncDocument, toast: Toast | null): RequestResult => ({
     action: 'commit',
-    syncDocument: applyResponse(baseDocument, response, deviceTimeMs),
+    syncDocument: applyResponse(baseDocument, response, timing),
     toast,
   });
   if (!sentEntry) return createCommit(syncDocument, null);

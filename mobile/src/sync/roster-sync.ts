@@ -97,10 +97,12 @@ export function createRosterSync(options: RosterSyncOptions): RosterSync {
 
   async function sendRequest(): Promise<void> {
     const [sentEntry] = getDocument().outbox;
+    const sentAtMs = getDeviceTimeMs();
     const request = sentEntry ? sendMutation(dataStore, sentEntry.mutation) : dataStore.listRows();
     const outcome = await request.catch(getRequestFailure);
+    const timing = { sentAtMs, receivedAtMs: getDeviceTimeMs() };
     // No await may separate reading the document from storing the result: an edit could intervene.
-    const context = { syncDocument: getDocument(), sentEntry, deviceTimeMs: getDeviceTimeMs() };
+    const context = { syncDocument: getDocument(), sentEntry, timing };
     handleResult(
       'kind' in outcome ? evaluateFailure(outcome, context) : evaluateResponse(outcome, context),
     );

@@ -16,6 +16,12 @@ export interface SyncDocument {
   lastTimestampMs: number;
 }
 
+/** Both times are from the device's clock. */
+export interface RequestTiming {
+  sentAtMs: number;
+  receivedAtMs: number;
+}
+
 export const EMPTY_SYNC_DOCUMENT: SyncDocument = {
   snapshot: null,
   outbox: [],
@@ -47,15 +53,19 @@ export function removeFirstEntry(syncDocument: SyncDocument): SyncDocument {
 }
 
 export function applyResponse(
-  { outbox, lastTimestampMs }: SyncDocument,
+  { outbox, clockOffsetMs, lastTimestampMs }: SyncDocument,
   { snapshot, serverTime }: SyncResponse,
-  deviceTimeMs: number,
+  { sentAtMs, receivedAtMs }: RequestTiming,
 ): SyncDocument {
   const serverTimeMs = Date.parse(serverTime);
+  // The server read its clock at some point during the request, which lasts hours if the app is
+  // suspended. An offset within that range is kept.
+  const minOffsetMs = serverTimeMs - receivedAtMs;
+  const maxOffsetMs = serverTimeMs - sentAtMs;
   return {
     snapshot,
     outbox,
-    clockOffsetMs: serverTimeMs - deviceTimeMs,
+    clockOffsetMs: Math.max(minOffsetMs, Math.min(clockOffsetMs, maxOffsetMs)),
     // New edits must stay later than queued ones. With none queued, a future timestamp is dropped.
     lastTimestampMs: outbox.length > 0 ? Math.max(lastTimestampMs, serverTimeMs) : serverTimeMs,
   };

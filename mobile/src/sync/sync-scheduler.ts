@@ -37,12 +37,20 @@ export function createSyncScheduler({
 
   async function sendRequests(): Promise<void> {
     clearTimeout(timer);
-    while (isRequestDue()) {
-      isSyncRequested = false;
-      const outcome = await sendNextRequest();
-      failureCount = outcome === 'completed' ? 0 : failureCount + 1;
+    try {
+      while (isRequestDue()) {
+        isSyncRequested = false;
+        const outcome = await sendNextRequest();
+        failureCount = outcome === 'completed' ? 0 : failureCount + 1;
+      }
+    } finally {
+      // Store subscribers run inside `sendNextRequest`, and an error in one must not stop syncing.
+      activeRun = null;
+      scheduleNextRun();
     }
-    activeRun = null;
+  }
+
+  function scheduleNextRun(): void {
     if (isDisposed) return;
     const delayMs = failureCount === 0 ? POLL_INTERVAL_MS : getRetryDelayMs(failureCount);
     timer = setTimeout(handleTimer, delayMs);

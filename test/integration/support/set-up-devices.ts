@@ -67,7 +67,8 @@ export async function setUpDevices() {
   const { token, account } = await backend.authService.signUp(credentials);
   const sendToBackend = createRequestSender(backend.createDataStore(token));
   // As over HTTP, each response consists of new objects.
-  const sendRequest: SendRequest = (mutation) => sendToBackend(mutation).then(structuredClone);
+  const sendRequest: SendRequest = async (mutation) =>
+    structuredClone(await sendToBackend(mutation));
 
   const phone = createControlledDevice(account.id, sendRequest);
   const tablet = createControlledDevice(account.id, sendRequest);
