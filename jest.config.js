@@ -11,7 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-function createProject({ platform, ...overrides }) {
+function createProject({ platform, babelOptions, ...overrides }) {
   return {
     preset: `jest-expo/${platform}`,
     transform: {
@@ -20,6 +20,7 @@ function createProject({ platform, ...overrides }) {
         {
           presets: ['babel-preset-expo'],
           caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+          ...babelOptions,
         },
       ],
     },
@@ -33,6 +34,13 @@ function createComponentProject(platform) {
     platform,
     displayName: platform,
     testMatch: ['<rootDir>/test/components/**/*.test.tsx'],
+    babelOptions: { plugins: [require.resolve('./test/support/require-context-plugin.js')] },
+    setupFilesAfterEnv: ['<rootDir>/test/support/component-setup.ts'],
+    moduleNameMapper: {
+      // Metro loads this source. In the compiled copy, Babel does not recognize the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
   });
 }
 
