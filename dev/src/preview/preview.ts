@@ -1,7 +1,6 @@
 import { createAuthController } from '@classroom/mobile/src/auth/auth-controller';
 import type { DeviceStatus } from '@classroom/mobile/src/device/device-status';
 import type { ReadonlyStore } from '@classroom/mobile/src/device/readonly-store';
-import { createDeviceStatusStore } from '@classroom/mobile/src/platform/device-status-store';
 import type { Services } from '@classroom/mobile/src/services/services';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -13,6 +12,7 @@ import { createWatchSimulator, type WatchSimulator } from '../simulator/watch-si
 import { createHttpBackend } from './backend';
 import { createFeedback, type Feedback } from './feedback';
 import { createPreviewServices, createUuid } from './preview-services';
+import { createWritableDeviceStatus } from './writable-device-status';
 
 interface PreviewState {
   /** The React key of the app, which reads the stored auth session on mount. 0 before the first. */
@@ -28,7 +28,6 @@ export interface Preview {
   services: Services;
   simulator: WatchSimulator;
   feedback: Feedback;
-  /** A value set here lasts until the real network or app state changes. */
   deviceStatus: StoreApi<DeviceStatus>;
   /** Restarts the app, signed in. Another `email` gets its own copy of the sample classes. */
   signInToSampleAccount: (email?: string) => Promise<void>;
@@ -46,7 +45,7 @@ export function createPreview(apiUrl: string | null): Preview {
   // Only the Android profile reaches every Bluetooth state of the app.
   const simulator = createWatchSimulator({ profile: 'android' });
   const feedback = createFeedback();
-  const deviceStatus = createDeviceStatusStore();
+  const deviceStatus = createWritableDeviceStatus();
   const services = createPreviewServices({ backend, simulator, feedback, deviceStatus });
 
   function launchApplication(): void {

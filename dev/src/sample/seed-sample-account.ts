@@ -15,9 +15,9 @@ interface SeedOptions {
 async function createSampleRows(options: SeedOptions, authSession: AuthSession): Promise<void> {
   const { backend, createUuid } = options;
   const dataStore = backend.createDataStore(authSession.token);
-  const createMetadata = (): { mutationId: string; updatedAt: string } => ({
+  const createMetadata = (ageMs = 0): { mutationId: string; updatedAt: string } => ({
     mutationId: createUuid(),
-    updatedAt: new Date().toISOString(),
+    updatedAt: new Date(Date.now() - ageMs).toISOString(),
   });
 
   const classes = SAMPLE_CLASSES.map((sampleClass) => ({ ...sampleClass, id: createUuid() }));
@@ -41,9 +41,10 @@ async function createSampleRows(options: SeedOptions, authSession: AuthSession):
 
   // One mutation per class gives each its own creation time, by which Home sorts.
   const operation = 'create';
-  for (const { id, name, color } of classes) {
+  for (const [index, { id, name, color }] of classes.entries()) {
+    const metadata = createMetadata((classes.length - index) * 1000);
     const rows = [{ id, name, color }];
-    await dataStore.createRows({ ...createMetadata(), operation, table: 'classes', rows });
+    await dataStore.createRows({ ...metadata, operation, table: 'classes', rows });
   }
   await dataStore.createRows({ ...createMetadata(), operation, table: 'students', rows: students });
   await dataStore.createRows({ ...createMetadata(), operation, table: 'watches', rows: watches });

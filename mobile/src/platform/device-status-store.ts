@@ -1,11 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { DeviceStatus } from '../device/device-status';
+import type { ReadonlyStore } from '../device/readonly-store';
 
 /** Follows the network and the app state for the lifetime of the process. */
-export function createDeviceStatusStore(): StoreApi<DeviceStatus> {
+export function createDeviceStatusStore(): ReadonlyStore<DeviceStatus> {
   const store = createStore<DeviceStatus>(() => ({
     isOnline: true,
     isForeground: AppState.currentState !== 'background',
