@@ -57,10 +57,10 @@ export interface WatchTargets {
   isConnectingEnabled: boolean;
 }
 
-export type IdentifyResult =
+type IdentifyResult =
   { status: 'identified'; hardwareId: string; shortId: string } | { status: 'failed' };
 
-export interface WatchPairing {
+interface WatchPairing {
   store: ReadonlyStore<PairingState>;
   /** Requests the permission if necessary, clears the results and scans for 30 s. */
   startScan: () => void;
