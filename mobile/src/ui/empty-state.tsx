@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { YStack } from 'tamagui';
 
+import { Heading } from './heading';
 import { Text } from './text';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -15,9 +16,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
     <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={24} paddingBottom={40}>
       {illustration}
       <YStack gap={8} maxWidth={340}>
-        <Text role="heading" variant="heading" textAlign="center">
-          {title}
-        </Text>
+        <Heading textAlign="center">{title}</Heading>
         <Text color="$muted" textAlign="center">
           {message}
         </Text>

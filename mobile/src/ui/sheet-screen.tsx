@@ -4,7 +4,7 @@ import { XStack } from 'tamagui';
 
 import { ContentColumn } from './content-column';
 import { HeaderButton } from './header-button';
-import { Text } from './text';
+import { Heading } from './heading';
 import { useScreenPadding } from './use-screen-padding';
 
 interface SheetScreenProps extends PropsWithChildren {
@@ -27,9 +27,7 @@ export function SheetScreen({ title, onDone, children }: SheetScreenProps): Reac
     >
       <ContentColumn gap={12}>
         <XStack alignItems="center" justifyContent="space-between" marginLeft={4} marginRight={-10}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <Heading>{title}</Heading>
           <HeaderButton label="Done" isPrimary onPress={onDone} />
         </XStack>
         {children}

@@ -13,7 +13,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.base, pressed && styles.pressed, style]}
     />
   );
 }

@@ -3,6 +3,7 @@ import { YStack } from 'tamagui';
 
 import { BrandMark } from '../../ui/brand-mark';
 import { Screen } from '../../ui/screen';
+import { Heading } from '../../ui/heading';
 import { Text } from '../../ui/text';
 import { useIsShortWindow } from '../../ui/use-window-size';
 
@@ -33,14 +34,9 @@ export function AuthPage({
       >
         <YStack alignItems="center" gap={isTall ? 12 : 4} marginBottom={isTall ? 16 : 0}>
           <BrandMark width={isTall ? 224 : 112} />
-          <Text
-            role="heading"
-            variant={isTall ? 'largeTitle' : 'heading'}
-            textAlign="center"
-            marginTop={8}
-          >
+          <Heading variant={isTall ? 'largeTitle' : 'heading'} textAlign="center" marginTop={8}>
             {title}
-          </Text>
+          </Heading>
           <Text color="$muted" textAlign="center">
             {subtitle}
           </Text>

@@ -12,7 +12,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Heading } from '../../ui/heading';
 import { FirstLoadState } from '../sync/first-load-state';
 import { OfflineBanner } from '../sync/offline-banner';
 import { useSnapshotRefresh } from '../sync/use-snapshot-refresh';
@@ -35,9 +35,9 @@ export function HomeScreen(): ReactNode {
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshSnapshot} />}
     >
       <XStack alignItems="center" gap={4} paddingLeft={4}>
-        <Text role="heading" variant="largeTitle" flex={1}>
-          Classes
-        </Text>
+        <XStack flex={1}>
+          <Heading variant="largeTitle">Classes</Heading>
+        </XStack>
         {isLoaded ? (
           <IconButton
             icon={WatchIcon}

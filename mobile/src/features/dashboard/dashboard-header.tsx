@@ -9,7 +9,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { MAX_HEADER_FONT_SCALE } from '../../ui/header-button';
 import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import { Heading } from '../../ui/heading';
 import { CLASS_COLORS } from '../../ui/theme/palettes';
 import { useScreenPadding } from '../../ui/use-screen-padding';
 import { SessionControls } from './session-controls';
@@ -104,14 +104,13 @@ function ClassTitle({ classRow, isLarge }: { classRow: Class; isLarge: boolean }
         borderRadius={dotSize}
         backgroundColor={CLASS_COLORS[classRow.color]}
       />
-      <Text
-        role="heading"
+      <Heading
         variant={isLarge ? 'title' : 'strong'}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {classRow.name}
-      </Text>
+      </Heading>
     </XStack>
   );
 }

@@ -11,6 +11,7 @@ import { useServices } from '../../services/app-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconIllustration } from '../../ui/icon-illustration';
+import { Heading } from '../../ui/heading';
 import { Text } from '../../ui/text';
 import { PERMISSION_EXPLANATION, useBluetoothProblem } from './use-bluetooth-problem';
 
@@ -73,9 +74,9 @@ export function PairingStatus({ hasScanEnded, discoveredWatches }: PairingStatus
         icon={hasScanEnded ? Bluetooth : BluetoothSearching}
         isPulsing={!hasScanEnded}
       />
-      <Text role="heading" variant="heading" textAlign="center" marginTop={10}>
+      <Heading textAlign="center" marginTop={10}>
         {hasScanEnded ? 'Scan finished' : 'Looking for watches…'}
-      </Text>
+      </Heading>
       <Text variant="footnote" color="$muted" textAlign="center">
         {hasScanEnded
           ? 'Missing a watch? Wake it and scan again.'

@@ -61,7 +61,12 @@ export function StudentRow({ student, isFirst, isLast }: StudentRowProps): React
             aria-label={[student.displayName, ...details].join(', ')}
             onPress={() => router.navigate(`/students/${student.id}`)}
             onLongPress={startDrag}
-            style={{ flex: 1, paddingLeft: 16, paddingVertical: 8 }}
+            style={{
+              flex: 1,
+              paddingLeft: 16,
+              paddingVertical: 8,
+              ...(isDragged && { opacity: 1 }),
+            }}
           >
             <Text variant="strong">{student.displayName}</Text>
             <XStack alignItems="center" gap={6}>

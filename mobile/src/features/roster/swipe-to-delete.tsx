@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -50,7 +51,8 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
         </YStack>
       )}
     >
-      {children}
+      {/* A tap on a revealed row closes it instead of pressing it. */}
+      <View style={{ pointerEvents: isRevealed ? 'none' : 'auto' }}>{children}</View>
     </ReanimatedSwipeable>
   );
 }

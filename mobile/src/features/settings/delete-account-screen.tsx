@@ -9,6 +9,7 @@ import { useAppController } from '../../services/app-context';
 import { Button } from '../../ui/button';
 import { PasswordField } from '../../ui/password-field';
 import { Screen } from '../../ui/screen';
+import { Heading } from '../../ui/heading';
 import { Text } from '../../ui/text';
 import { describeAuthFailure } from '../auth/describe-auth-failure';
 import { useAuthRequest } from '../auth/use-auth-request';
@@ -38,9 +39,7 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen>
       <ModalHeader closeLabel="Cancel" />
       <YStack gap={8} padding={20} borderRadius="$card" backgroundColor="$surface">
-        <Text role="heading" variant="heading">
-          This can’t be undone
-        </Text>
+        <Heading>This can’t be undone</Heading>
         <Text color="$muted">
           {`It removes ${account.email} with all its classes, students and paired watches. Enter your password to confirm.`}
         </Text>

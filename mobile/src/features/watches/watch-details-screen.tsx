@@ -16,6 +16,7 @@ import { SheetScreen } from '../../ui/sheet-screen';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { useRouteWatch } from '../navigation/use-route-rows';
 import { BluetoothBanner } from '../pairing/bluetooth-banner';
+import { useBluetoothProblem } from '../pairing/use-bluetooth-problem';
 import { DuplicateLabelNote } from './duplicate-label-note';
 import { formatWatchName } from './watch-labels';
 import { WatchLinkRows } from './watch-link-rows';
@@ -30,11 +31,16 @@ function WatchDetails({ watch }: { watch: Watch }): ReactNode {
   const { requestConfirmation, showToast } = useServices();
   const { watchMonitor, rosterSync } = useAccountServices();
   const student = useRoster(({ snapshot }) => findStudentByWatchId(snapshot, watch.id));
+  const bluetoothProblem = useBluetoothProblem();
 
   function handleReconnect(): void {
     watchMonitor.reconnectWatch(watch.id);
     // An absent watch gets no connection attempt, so nothing else on screen would respond.
-    showToast({ kind: 'success', message: 'Looking for the watch…' });
+    showToast(
+      bluetoothProblem
+        ? { kind: 'error', message: bluetoothProblem.title }
+        : { kind: 'success', message: 'Looking for the watch…' },
+    );
   }
 
   async function handleDelete(): Promise<void> {
