@@ -1,6 +1,4 @@
 import { MAX_REQUEST_BYTES } from '@classroom/domain/limits';
-import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -12,22 +10,13 @@ import type { Database } from './database/database';
 import { sendErrorResponse, sendNotFoundResponse } from './http/error-responses';
 import { healthRoutes } from './http/health-routes';
 import { registerOpenApi } from './http/register-open-api';
+import { registerResponseHeaders } from './http/register-response-headers';
 import { formatValidationError } from './http/validation-errors';
 import { resetPageRoutes } from './reset-page/reset-page-routes';
 import { staticAssetRoutes } from './reset-page/static-asset-routes';
 import { rosterRoutes } from './roster/roster-routes';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-
-const CONTENT_SECURITY_POLICY = {
-  defaultSrc: ["'none'"],
-  styleSrc: ["'self'"],
-  fontSrc: ["'self'"],
-  imgSrc: ["'self'"],
-  formAction: ["'self'"],
-  baseUri: ["'none'"],
-  frameAncestors: ["'none'"],
-};
 
 interface AppDependencies {
   config: Config;
@@ -53,19 +42,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   app.setNotFoundHandler(sendNotFoundResponse);
   app.removeContentTypeParser('text/plain');
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
-  });
-  await app.register(cors, {
-    origin: config.CORS_ORIGIN,
-    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Retry-After'],
-  });
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('Cache-Control', 'no-store');
-    done();
-  });
-
+  await registerResponseHeaders(app, config.CORS_ORIGIN);
   await registerOpenApi(app);
   await app.register(healthRoutes, { database });
   await app.register(authRoutes, { prefix: '/v1/auth', database, rateLimiter, resetLinkSender });

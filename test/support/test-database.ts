@@ -52,10 +52,10 @@ export async function createTestRole() {
   };
 }
 
-/** Creates an empty database, which a server migrates when it starts. */
-export async function createTestDatabase({ owner = 'default' } = {}) {
+/** Creates an empty database, with `sqlOptions` appended to the CREATE DATABASE statement. */
+export async function createTestDatabase(sqlOptions = '') {
   const name = generateIdentifier();
-  await runQuery(ADMIN_DATABASE_URL, `create database ${name} owner ${owner}`);
+  await runQuery(ADMIN_DATABASE_URL, `create database ${name} ${sqlOptions}`);
   const url = new URL(ADMIN_DATABASE_URL);
   url.pathname = `/${name}`;
 

@@ -58,6 +58,7 @@ export async function startServerInstance(databaseUrl: string, environment: Envi
 
   return {
     url: server.url,
+    smtpUrl: mailbox.url,
     logLines,
     mails: mailbox.mails,
     waitForMail: mailbox.waitForMail,

@@ -6,6 +6,7 @@ const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
 // Releases an account's row lock when the instance that holds it hangs or loses its network.
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
+const NON_LATIN_TEXT = '\u{1F98A}';
 
 /** Returns a pool that replaces a lost connection after reporting it to `onConnectionError`. */
 export function createPool(databaseUrl: string, onConnectionError: (error: Error) => void): Pool {
@@ -23,12 +24,13 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
   return pool;
 }
 
+/** Throws if the database is unreachable, or if its encoding cannot store every name. */
 export async function verifyConnection(pool: Pool): Promise<void> {
   try {
-    await pool.query('select 1');
+    await pool.query('select $1::text', [NON_LATIN_TEXT]);
   } catch (error) {
     // A host name with several addresses fails with an AggregateError, whose message is empty.
     const reason = String(error instanceof AggregateError ? error.errors[0] : error);
-    throw new Error(`Cannot connect to the database in DATABASE_URL (${reason})`, { cause: error });
+    throw new Error(`Cannot use the database in DATABASE_URL (${reason})`, { cause: error });
   }
 }

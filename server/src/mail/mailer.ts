@@ -19,6 +19,8 @@ export function createMailer(config: Config): Mailer {
   return createTransport(
     {
       url: config.SMTP_URL,
+      // STARTTLS is otherwise optional, which could expose the SMTP password.
+      requireTLS: new URL(config.SMTP_URL).password !== '',
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,

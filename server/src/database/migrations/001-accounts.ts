@@ -49,6 +49,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       end if;
 
       if auth_session.expires_at < get_auth_session_expiry() - interval '1 hour' then
+        -- A reset or a deletion locks the account before its auth sessions. The reverse deadlocks.
+        perform from accounts where id = auth_session.account_id for no key update;
         update auth_sessions set expires_at = get_auth_session_expiry()
         where token_hash = bearer_token_hash;
       end if;
