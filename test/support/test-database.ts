@@ -1,12 +1,19 @@
 import { randomBytes } from 'node:crypto';
 
+import { loadEnvironmentFile } from '@classroom/dev/scripts/environment-file';
 import { addDefaultUser } from '@classroom/server/src/database/add-default-user';
 import { Client } from 'pg';
 
+/** Returns the URL of `databaseName` on the PostgreSQL server in DATABASE_URL. */
+function buildDatabaseUrl(databaseName: string) {
+  loadEnvironmentFile();
+  const url = new URL(addDefaultUser(process.env.DATABASE_URL || 'postgres://localhost:5432'));
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
 /** The connection through which tests create and drop their own databases. */
-export const ADMIN_DATABASE_URL = addDefaultUser(
-  process.env.DATABASE_URL || 'postgres://localhost:5432/postgres',
-);
+export const ADMIN_DATABASE_URL = buildDatabaseUrl('postgres');
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
@@ -56,12 +63,11 @@ export async function createTestRole() {
 export async function createTestDatabase(sqlOptions = '') {
   const name = generateIdentifier();
   await runQuery(ADMIN_DATABASE_URL, `create database ${name} ${sqlOptions}`);
-  const url = new URL(ADMIN_DATABASE_URL);
-  url.pathname = `/${name}`;
+  const url = buildDatabaseUrl(name);
 
   return {
-    url: url.href,
-    query: (text: string, values?: unknown[]) => runQuery(url.href, text, values),
+    url,
+    query: (text: string, values?: unknown[]) => runQuery(url, text, values),
     async drop() {
       await runQuery(ADMIN_DATABASE_URL, `drop database ${name} with (force)`);
     },
