@@ -17,7 +17,7 @@ import { useIsNarrowWindow } from '../../ui/use-window-size';
 import { SessionTimer } from './session-timer';
 import { useConfirmSessionEnd } from './use-confirm-session-end';
 
-// Start and End share one position, so a double tap on End would otherwise erase the totals.
+// Start and End share one position, so a double tap would otherwise press both.
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface SessionControlsProps {
@@ -31,14 +31,20 @@ export function SessionControls({ classId, isLarge }: SessionControlsProps): Rea
   const confirmSessionEnd = useConfirmSessionEnd();
   const endedAtMs = sessionTimes?.endedAtMs;
 
+  function isDoubleTap(): boolean {
+    const lastTapAtMs = endedAtMs ?? sessionTimes?.startedAtMs ?? -Infinity;
+    return clock.getNowMs() - lastTapAtMs < DOUBLE_TAP_INTERVAL_MS;
+  }
+
   async function handleStart(): Promise<void> {
-    if (endedAtMs && clock.getNowMs() - endedAtMs < DOUBLE_TAP_INTERVAL_MS) return;
+    if (isDoubleTap()) return;
     if (await confirmSessionEnd('Only one session runs at a time.')) {
       classMonitor.startClassSession(classId);
     }
   }
 
   function handleEnd(): void {
+    if (isDoubleTap()) return;
     classMonitor.endClassSession();
     router.navigate(`/classes/${classId}/summary`);
   }

@@ -25,10 +25,14 @@ export function NewStudentFields({
     if (studentId && watchId) assignWatches([{ studentId, watchId }]);
     setAddedNames([...addedNames, displayName]);
     form.resetForm();
-    nameInputRef.current?.focus();
+    // Deferred, because the submit event can still blur the field.
+    setTimeout(() => nameInputRef.current?.focus(), 0);
   }
 
-  const handleAdd = (): void => form.submitForm(addStudent);
+  function handleAdd(): void {
+    const isRepeatedSubmit = addedNames.length > 0 && !form.hasUnsavedEdits;
+    if (!isRepeatedSubmit) form.submitForm(addStudent);
+  }
 
   return (
     <>
