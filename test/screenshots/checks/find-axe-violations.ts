@@ -17,9 +17,6 @@ const AXE_OPTIONS = {
   },
 };
 
-// Tamagui renders a heading as a span, and React Native has no prop for a heading's level.
-const MISSING_HEADING_LEVEL = 'Required ARIA attribute not present: aria-level';
-
 async function runAxe(page: Page) {
   // Legacy mode runs in the page itself, where the default opens a second page for each analysis.
   const analysis = new AxeBuilder({ page }).setLegacyMode().options(AXE_OPTIONS).analyze();
@@ -42,5 +39,5 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
       }
     }
   }
-  return findings.filter((finding) => !finding.includes(MISSING_HEADING_LEVEL));
+  return findings;
 }

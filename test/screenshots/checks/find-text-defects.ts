@@ -33,12 +33,13 @@ function listExceededContainers(item: ContentItem, axis: 'x' | 'y'): Container[]
 }
 
 function findBoundsDefects(item: ContentItem): string[] {
-  return (['x', 'y'] as const).flatMap((axis) =>
-    listExceededContainers(item, axis).flatMap(({ overflow, hasBackground }) => {
-      if (overflow[axis] !== 'visible') return [`clipped text "${item.text}"`];
-      return hasBackground || axis === 'x' ? [`overflowing text "${item.text}"`] : [];
-    }),
-  );
+  return (['x', 'y'] as const).flatMap((axis) => {
+    const containers = listExceededContainers(item, axis);
+    if (containers.some(({ overflow }) => overflow[axis] !== 'visible')) {
+      return [`clipped text "${item.text}"`];
+    }
+    return containers.length > 0 ? [`overflowing text "${item.text}"`] : [];
+  });
 }
 
 /** Returns `item` without the parts that are clipped or scrolled out of view. */

@@ -1,4 +1,3 @@
-import { navigateBack } from '../../browser/support/roster-steps';
 import { type AccountContent, SAMPLE_ACCOUNT } from '../support/accounts';
 import type { AppDriver } from '../support/app-driver';
 import { disconnectNetwork } from '../support/device-steps';
@@ -36,7 +35,7 @@ export const BULK_ASSIGNMENT_STATES: ScreenStates = {
   'bulk-assignment-end-session-prompt': async (app) => {
     await openDashboard(app);
     await app.tapControl('Start session');
-    await navigateBack(app.page);
+    await app.tapControl(/back$/i, 'link');
     await proposeWatches(app);
     await app.tapControl('Hand out 6 watches');
     await app.waitForText('End the session in Room 4?');

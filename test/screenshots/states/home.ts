@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { navigateBack } from '../../browser/support/roster-steps';
 import { createClass } from '../../support/mutation-factories';
 import {
   buildAccount,
@@ -48,7 +47,7 @@ export const HOME_STATES: ScreenStates = {
   'home-session-running': async (app) => {
     await openDashboard(app);
     await runShortSession(app);
-    await navigateBack(app.page);
+    await app.tapControl(/back$/i, 'link');
     await app.waitForText('Session running');
   },
   'home-menu': openClassMenu,

@@ -9,7 +9,6 @@ import {
   SAMPLE_ACCOUNT,
 } from '../support/accounts';
 import type { AppDriver } from '../support/app-driver';
-import { renderFrame } from '../support/appearance';
 import { disconnectNetwork, updateBluetooth } from '../support/device-steps';
 import { openRoster } from '../support/navigation-steps';
 import { WATCH_IDS } from '../support/sample-session';
@@ -30,22 +29,15 @@ async function measureRow(app: AppDriver, displayName: string) {
   return box;
 }
 
-/** Touches the row of Ari for `holdMs`, then moves by the offsets. Returns the release function. */
-async function dragRow(app: AppDriver, { holdMs = 0, offsetX = 0, offsetY = 0 }) {
+/** Presses the row of Ari for `holdMs`, then moves the pointer by the offsets without releasing. */
+async function dragRow(app: AppDriver, { holdMs = 0, offsetX = 0, offsetY = 0 }): Promise<void> {
+  const { mouse } = app.page;
   const box = await measureRow(app, 'Ari');
   const [x, y] = [box.x + box.width * 0.75, box.y + box.height / 2];
-
-  // Playwright's own touchscreen can only tap.
-  const client = await app.page.context().newCDPSession(app.page);
-  await client.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  await renderFrame(app.page);
+  await mouse.move(x, y);
+  await mouse.down();
   await app.advanceClock(holdMs);
-  for (const progress of [0.2, 0.4, 0.6, 0.8, 1]) {
-    const touchPoints = [{ x: x + offsetX * progress, y: y + offsetY * progress }];
-    await client.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-    await renderFrame(app.page);
-  }
-  return () => client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await mouse.move(x + offsetX, y + offsetY, { steps: 10 });
 }
 
 export const ROSTER_STATES: ScreenStates = {
@@ -56,7 +48,7 @@ export const ROSTER_STATES: ScreenStates = {
   'roster-long-names': (app) => openRosterWithoutHint(app, LONG_NAMES_ACCOUNT),
   'roster-dragging': async (app) => {
     // The list does not scroll during a drag, so the rows below a short screen count as clipped.
-    app.ignoreFinding(/^320x568: (clipped|overflowing)/);
+    app.ignoreFinding(/^320x568: clipped/);
     await openRosterWithoutHint(app);
     await dragRow(app, { holdMs: LONG_PRESS_DURATION_MS, offsetY: 70 });
     await app.advanceClock(ANIMATION_DURATION_MS);
@@ -65,10 +57,10 @@ export const ROSTER_STATES: ScreenStates = {
   },
   'roster-swiped': async (app) => {
     // The swiped row's text slides out of the list.
-    app.ignoreFinding(/(clipped|overflowing) text "(Ari|Watch 3)/);
+    app.ignoreFinding(/clipped text "(Ari|Watch 3)/);
     await openRosterWithoutHint(app);
-    const releaseRow = await dragRow(app, { offsetX: -160 });
-    await releaseRow();
+    await dragRow(app, { offsetX: -160 });
+    await app.page.mouse.up();
     await app.advanceClock(ANIMATION_DURATION_MS);
     await app.getControl('Delete Ari').waitFor();
   },

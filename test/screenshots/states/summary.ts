@@ -6,7 +6,7 @@ import type { ScreenStates } from '../support/screen-state';
 
 async function openSampleSummary(app: AppDriver): Promise<void> {
   await openDashboard(app);
-  await runSampleSession(app, '42:00');
+  await runSampleSession(app, '42:10');
   await app.tapControl('End session');
   await app.waitForText('42 min');
 }

@@ -9,7 +9,6 @@ export interface AccountContent {
 }
 
 export const LONG_CLASS_NAME = 'Tuesday social and communication circles';
-export const LONG_DISPLAY_NAME = 'Maximiliana by the back window';
 
 const DISPLAY_NAMES = [
   ...SAMPLE_CLASSES.flatMap(({ displayNames }) => displayNames),
@@ -25,7 +24,7 @@ export const LONG_NAMES_ACCOUNT: AccountContent = {
       name: LONG_CLASS_NAME,
       color: 'orange',
       displayNames: [
-        LONG_DISPLAY_NAME,
+        'Maximiliana by the back window',
         'Christopher-Alexander Junior B',
         'Captain Dinosaur',
         'Anastasia',

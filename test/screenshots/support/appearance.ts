@@ -7,7 +7,7 @@ const FRAME_DURATION_MS = 16;
 const LAYOUT_PASS_COUNT = 3;
 
 /** Waits for a real frame, then runs the timers that it started, such as those of `onLayout`. */
-export async function renderFrame(page: Page): Promise<void> {
+async function renderFrame(page: Page): Promise<void> {
   // The paused clock also pauses requestAnimationFrame. A new observer reports in the next frame.
   await page.evaluate(
     () =>

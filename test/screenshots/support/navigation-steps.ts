@@ -3,7 +3,7 @@ import type { AppDriver } from './app-driver';
 import { CREDENTIALS, seedAccount, type SeededAccount } from './seed-account';
 
 /** Long enough for eight watches to connect and send their first packet. */
-export const CONNECTION_DURATION_MS = 8000;
+const CONNECTION_DURATION_MS = 8000;
 
 /** Opens Sign-in. The sample watches are in range, and keep their initial activity states. */
 export async function launchApp(app: AppDriver, pathname = '/'): Promise<void> {
