@@ -1,9 +1,14 @@
-import { useEffect } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Reads `message` to screen readers whenever it changes. Live regions exist only on Android. */
 export function useAnnouncement(message: string): void {
+  const navigation = use(NavigationContext);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    // Screens lower in the stack stay mounted, and would repeat or interrupt the visible one.
+    const isScreenVisible = navigation?.isFocused() ?? true;
+    if (isScreenVisible) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, navigation]);
 }
