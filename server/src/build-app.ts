@@ -1,5 +1,5 @@
 import { MAX_REQUEST_BYTES } from '@classroom/domain/limits';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { authRoutes } from './auth/auth-routes';
@@ -12,6 +12,7 @@ import { healthRoutes } from './http/health-routes';
 import { registerOpenApi } from './http/register-open-api';
 import { registerResponseHeaders } from './http/register-response-headers';
 import { formatValidationError } from './http/validation-errors';
+import { logResponse } from './logger';
 import { resetPageRoutes } from './reset-page/reset-page-routes';
 import { staticAssetRoutes } from './reset-page/static-asset-routes';
 import { rosterRoutes } from './roster/roster-routes';
@@ -30,6 +31,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   const { config, logger, database, rateLimiter, resetLinkSender } = dependencies;
   const app = Fastify({
     loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_REQUEST_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,
@@ -41,6 +43,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(sendNotFoundResponse);
   app.removeContentTypeParser('text/plain');
+  app.addHook('onResponse', logResponse);
 
   await registerResponseHeaders(app, config.CORS_ORIGIN);
   await registerOpenApi(app);

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { type DestinationStream, type Level, type Logger, pino } from 'pino';
 
 /** Logs the route pattern instead of the URL, which can hold a reset token. */
@@ -22,4 +22,11 @@ function serializeError(error: unknown): object {
 export function createLogger(destination: DestinationStream, level: Level = 'info'): Logger {
   const serializers = { req: serializeRequest, err: serializeError };
   return pino({ level, serializers }, destination);
+}
+
+/** An `onResponse` hook that logs one line for a request, where Fastify's default logs two. */
+export function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  const durationMs = Math.round(reply.elapsedTime);
+  request.log.info({ req: request, status: reply.statusCode, durationMs }, 'Request completed');
+  done();
 }

@@ -27,12 +27,15 @@ test('instances that start together on an empty database all succeed', async () 
   await expect(Promise.all(pendingStartups)).resolves.toHaveLength(3);
 });
 
-test('fails if a table has row-level security disabled', async () => {
+test.each([
+  'alter table students disable row level security',
+  'revoke all on students from pg_database_owner',
+])('fails after %s', async (statement) => {
   await runStartup(database.url);
-  await database.query('alter table students disable row level security');
+  await database.query(statement);
 
   await expect(runStartup(database.url)).rejects.toThrow(
-    'Row-level security is not active on these tables: students',
+    'These tables lack row-level security or their grant to pg_database_owner: students',
   );
 });
 

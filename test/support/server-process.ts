@@ -7,8 +7,6 @@ import type { Environment } from '@classroom/server/src/config';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 export function buildServer() {
   execSync('npm run build', { cwd: SERVER_DIRECTORY });
 }

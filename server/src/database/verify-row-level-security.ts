@@ -15,14 +15,16 @@ export async function verifyRowLevelSecurity(database: Database): Promise<void> 
     return sql<{ name: string }>`
       select relname as name
       from pg_class join pg_attribute on attrelid = pg_class.oid
-      where relkind = 'r' and attname = 'owner_id'
-        and pg_table_is_visible(pg_class.oid) and not row_security_active(pg_class.oid)
+      where relkind = 'r' and attname = 'owner_id' and pg_table_is_visible(attrelid)
+        and not (row_security_active(attrelid) and has_table_privilege(attrelid, 'select'))
       order by relname
     `.execute(transaction);
   });
 
   if (unprotectedTables.length > 0) {
     const tableNames = unprotectedTables.map(({ name }) => name).join(', ');
-    throw new Error(`Row-level security is not active on these tables: ${tableNames}`);
+    throw new Error(
+      `These tables lack row-level security or their grant to pg_database_owner: ${tableNames}`,
+    );
   }
 }

@@ -37,7 +37,7 @@ export function resolveHttpError(error: FastifyError, request: FastifyRequest): 
       API_ERRORS_BY_FASTIFY_CODE[code] ?? { status, code: 'invalid_request', message },
     );
   }
-  request.log.error({ err: error }, 'Request failed');
+  request.log.error({ req: request, err: error }, 'Request failed');
   return new HttpError(INTERNAL_ERROR);
 }
 

@@ -33,6 +33,8 @@ interface RosterRouteOptions {
 
 export const rosterRoutes: FastifyPluginCallbackZod<RosterRouteOptions> = (app, options, done) => {
   const { database } = options;
+  // The response schemas only type and document these routes: validating every row is slow.
+  app.setSerializerCompiler(() => JSON.stringify);
 
   app.route({
     method: 'GET',

@@ -18,7 +18,7 @@ export function generateEmail() {
 }
 
 /** Returns an address in the IPv6 documentation range, so that tests share no rate limit. */
-export function generateIpAddress() {
+function generateIpAddress() {
   return `2001:db8:${randomInt(10_000)}:${randomInt(10_000)}::1`;
 }
 
