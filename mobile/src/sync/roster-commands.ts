@@ -11,7 +11,7 @@ type WithoutMetadata<Member> = Member extends unknown
 /** A mutation before it has an id and a timestamp. */
 export type Edit = WithoutMetadata<Mutation>;
 
-export interface WatchAssignment {
+interface WatchAssignment {
   studentId: string;
   /** Null unassigns the student's watch. */
   watchId: string | null;

@@ -76,7 +76,8 @@ function findUnjustifiedRemovals({ serverLog }: ScenarioResult, edits: RowEdit[]
         return `row ${id} vanished without a delete`;
       }
       return edits
-        .filter(({ isAccepted, row }) => isAccepted && (row.id === id || row.watchId === id))
+        .filter(({ isAccepted, operation }) => isAccepted && operation !== 'delete')
+        .filter(({ row }) => row.id === id || row.watchId === id)
         .filter((edit) => edit.logIndex < logIndex && edit.timestampMs > deletion.timestampMs)
         .map(({ mutationId }) => `an older delete removed row ${id} after mutation ${mutationId}`);
     });

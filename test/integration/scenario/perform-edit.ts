@@ -10,8 +10,12 @@ function rotateItems<Item>(items: Item[], index: number): Item[] {
   return [...items.slice(offset), ...items.slice(0, offset)];
 }
 
-function rotateIds(rows: { id: string }[], index: number): string[] {
-  return rotateItems(rows.map(({ id }) => id).sort(), index);
+// A watch's id depends on the random account id, so watches sort by `hardwareId` instead.
+function rotateIds(rows: { id: string; hardwareId?: string }[], index: number): string[] {
+  const sortedRows = rows.toSorted((first, second) =>
+    (first.hardwareId ?? first.id).localeCompare(second.hardwareId ?? second.id),
+  );
+  return rotateItems(sortedRows, index).map(({ id }) => id);
 }
 
 /** Runs the command for `edit` on rows of `snapshot`. Does nothing if it has no such row. */
