@@ -56,6 +56,7 @@ function measureContentItems(): ContentItem[] {
         rectangle: element.getBoundingClientRect().toJSON(),
         overflow: { x: style.overflowX, y: style.overflowY },
       });
+      if (style.position === 'fixed') break;
     }
     return item;
   });
