@@ -45,7 +45,7 @@ export function Banner({
     >
       <Icon icon={icon} color={kind === 'info' ? 'accent' : 'text'} />
       <XStack flex={1} flexWrap="wrap" alignItems="center" columnGap={12} marginLeft={10}>
-        <Text role="status" variant="footnote" flexGrow={1} flexBasis={150} paddingVertical={8}>
+        <Text role="status" variant="footnote" flexGrow={1} flexBasis={96} paddingVertical={8}>
           {message}
         </Text>
         {action ? (

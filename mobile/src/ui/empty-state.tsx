@@ -15,13 +15,13 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
   return (
     <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={24} paddingBottom={40}>
       {illustration}
-      <YStack gap={8} maxWidth={340}>
+      <YStack gap={8} maxWidth={300}>
         <Heading textAlign="center">{title}</Heading>
         <Text color="$muted" textAlign="center">
           {message}
         </Text>
       </YStack>
-      <YStack gap={8} width="100%" maxWidth={320}>
+      <YStack gap={8} width="100%" maxWidth={300}>
         {children}
       </YStack>
     </YStack>

@@ -43,8 +43,9 @@ export function formatSpokenDuration(durationMs: number): string {
 
 /** Returns, for example, "45 sec", "42 min" or "2 hr 5 min". */
 export function formatApproximateDuration(durationMs: number): string {
-  const { minutes, seconds } = splitDuration(durationMs);
-  if (minutes === 0) return `${seconds} sec`;
+  const duration = dayjs.duration(durationMs);
+  if (duration.asMinutes() < 1) return `${duration.seconds()} sec`;
+  const minutes = Math.round(duration.asMinutes());
   if (minutes < 60) return `${minutes} min`;
   return `${Math.floor(minutes / 60)} hr ${minutes % 60} min`;
 }

@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string>({
   const palette = usePalette();
 
   return (
-    <XStack role="tablist" padding={2} borderRadius="$button" backgroundColor="$separator">
+    <XStack role="tablist" padding={3} borderRadius="$button" backgroundColor="$surface">
       {segments.map(({ value, label }) => (
         <Touchable
           key={value}
@@ -31,13 +31,13 @@ export function SegmentedControl<Value extends string>({
             flex: 1,
             paddingHorizontal: 8,
             borderRadius: RADII.field,
-            backgroundColor: value === selectedValue ? palette.surface : undefined,
+            backgroundColor: value === selectedValue ? palette.accentTint : undefined,
           }}
         >
           <Text
             variant="label"
             textAlign="center"
-            color={value === selectedValue ? '$accent' : '$text'}
+            color={value === selectedValue ? '$accent' : '$muted'}
           >
             {label}
           </Text>

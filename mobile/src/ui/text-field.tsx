@@ -76,5 +76,12 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 132, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 110,
+    maxHeight: 154,
+    marginVertical: 10,
+    paddingVertical: 0,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
 });

@@ -10,7 +10,7 @@ export function CreateAccountScreen(): ReactNode {
   const { email } = useLocalSearchParams<{ email?: string }>();
 
   return (
-    <AuthPage title="Create your account" subtitle="Your classes stay private to your account.">
+    <AuthPage title="Create your account" subtitle="Only your account sees your classes.">
       <CredentialsForm mode="signUp" initialEmail={email} onSubmit={auth.signUp} />
     </AuthPage>
   );

@@ -1,15 +1,13 @@
 import { type Credentials, signInSchema, signUpSchema } from '@classroom/domain/account';
-import { API_ERRORS } from '@classroom/domain/api-error';
 import { MIN_PASSWORD_LENGTH } from '@classroom/domain/limits';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { AuthFailure, AuthResult } from '../../auth/auth-controller';
+import type { AuthResult } from '../../auth/auth-controller';
 import { Button } from '../../ui/button';
 import { InlineMessage } from '../../ui/inline-message';
 import { PasswordField } from '../../ui/password-field';
-import { describeAuthFailure } from './describe-auth-failure';
 import { EmailField } from './email-field';
 import { useAuthRequest } from './use-auth-request';
 
@@ -29,17 +27,6 @@ const FORM_MODES = {
   },
 } as const;
 
-type FailureMessages = Partial<Record<'email' | 'password' | 'form', string>>;
-
-function getFailureMessages(failure: AuthFailure | null): FailureMessages {
-  if (!failure) return {};
-  const message = describeAuthFailure(failure);
-  const code = failure.kind === 'refused' ? failure.code : null;
-  if (code === API_ERRORS.emailTaken.code) return { email: message };
-  if (code === API_ERRORS.invalidCredentials.code) return { password: message };
-  return { form: message };
-}
-
 interface CredentialsFormProps {
   mode: keyof typeof FORM_MODES;
   initialEmail?: string;
@@ -55,8 +42,7 @@ export function CredentialsForm({
 }: CredentialsFormProps): ReactNode {
   const { schema, submitLabel, passwordProps } = FORM_MODES[mode];
   const passwordInputRef = useRef<TextInput>(null);
-  const { status, failure, sendRequest, clearFailure } = useAuthRequest();
-  const failureMessages = getFailureMessages(failure);
+  const { status, failureMessages, sendRequest, clearFailure } = useAuthRequest();
   const form = useForm({
     defaultValues: { email: initialEmail, password: '' },
     validationLogic: revalidateLogic(),

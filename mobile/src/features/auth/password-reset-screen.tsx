@@ -11,7 +11,6 @@ import { IconIllustration } from '../../ui/icon-illustration';
 import { InlineMessage } from '../../ui/inline-message';
 import { Screen } from '../../ui/screen';
 import { AuthPage } from './auth-page';
-import { describeAuthFailure } from './describe-auth-failure';
 import { EmailField } from './email-field';
 import { useAuthRequest } from './use-auth-request';
 
@@ -19,7 +18,7 @@ export function PasswordResetScreen(): ReactNode {
   const { auth } = useAppController();
   const params = useLocalSearchParams<{ email?: string }>();
   const [submittedEmail, setSubmittedEmail] = useState('');
-  const { status, failure, sendRequest, clearFailure } = useAuthRequest();
+  const { status, failureMessages, sendRequest, clearFailure } = useAuthRequest();
   const form = useForm({
     defaultValues: { email: params.email ?? '' },
     validationLogic: revalidateLogic(),
@@ -52,7 +51,7 @@ export function PasswordResetScreen(): ReactNode {
       <form.Field name="email">
         {(field) => <EmailField field={field} enterKeyHint="send" onSubmitEditing={handleSubmit} />}
       </form.Field>
-      {failure ? <InlineMessage kind="error" message={describeAuthFailure(failure)} /> : null}
+      {failureMessages.form ? <InlineMessage kind="error" message={failureMessages.form} /> : null}
       <Button label="Send reset link" isBusy={status === 'pending'} onPress={handleSubmit} />
     </AuthPage>
   );

@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 
-import type { AuthFailure, AuthResult } from '../../auth/auth-controller';
+import type { AuthResult } from '../../auth/auth-controller';
+import { type FailureMessages, getFailureMessages } from './get-failure-messages';
 
 type AuthRequestState = { status: 'idle' | 'pending' } | AuthResult;
 
 interface AuthRequest {
   status: AuthRequestState['status'];
-  failure: AuthFailure | null;
+  failureMessages: FailureMessages;
   /** Does nothing while an earlier request is pending. */
   sendRequest: (request: () => Promise<AuthResult>) => Promise<void>;
   clearFailure: () => void;
@@ -29,6 +30,6 @@ export function useAuthRequest(): AuthRequest {
     setState((current) => (current.status === 'failure' ? { status: 'idle' } : current));
   }
 
-  const failure = state.status === 'failure' ? state.failure : null;
-  return { status: state.status, failure, sendRequest, clearFailure };
+  const failureMessages = state.status === 'failure' ? getFailureMessages(state.failure) : {};
+  return { status: state.status, failureMessages, sendRequest, clearFailure };
 }

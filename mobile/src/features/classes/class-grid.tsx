@@ -9,6 +9,7 @@ import { sortClasses } from './sort-classes';
 export const MAX_CLASS_GRID_WIDTH = 1120;
 const MIN_TILE_WIDTH = 330;
 const TILE_GAP = 12;
+const MULTI_COLUMN_CELL_HEIGHT = 208;
 
 export function ClassGrid({ classes }: { classes: Class[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
@@ -24,6 +25,7 @@ export function ClassGrid({ classes }: { classes: Class[] }): ReactNode {
         <YStack
           key={classRow.id}
           width={`${Math.floor(1000 / columnCount) / 10}%`}
+          minHeight={columnCount > 1 ? MULTI_COLUMN_CELL_HEIGHT : undefined}
           padding={TILE_GAP / 2}
         >
           <ClassTile classRow={classRow} />

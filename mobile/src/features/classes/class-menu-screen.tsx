@@ -11,6 +11,8 @@ import { ListGroup } from '../../ui/list-group';
 import { SheetScreen } from '../../ui/sheet-screen';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { useRouteClass } from '../navigation/use-route-rows';
+import { ClassTileFace } from './class-tile-face';
+import { useClassCounts } from './use-class-counts';
 import { useConfirmClassDeletion } from './use-confirm-class-deletion';
 
 export function ClassMenuScreen(): ReactNode {
@@ -20,6 +22,7 @@ export function ClassMenuScreen(): ReactNode {
 
 function ClassMenu({ classRow }: { classRow: Class }): ReactNode {
   const { deleteClass } = useRosterCommands();
+  const counts = useClassCounts(classRow.id);
   const confirmDeletion = useConfirmClassDeletion(classRow);
 
   async function handleDelete(): Promise<void> {
@@ -29,7 +32,8 @@ function ClassMenu({ classRow }: { classRow: Class }): ReactNode {
   }
 
   return (
-    <SheetScreen title={classRow.name} onDone={() => router.back()}>
+    <SheetScreen title="Class options" onDone={() => router.back()}>
+      <ClassTileFace {...counts} name={classRow.name} color={classRow.color} />
       <ListGroup>
         <ActionRow
           icon={Pencil}

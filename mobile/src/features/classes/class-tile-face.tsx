@@ -12,23 +12,28 @@ import { CLASS_COLORS, ON_CLASS_COLOR } from '../../ui/theme/palettes';
 import { useIsNarrowWindow } from '../../ui/use-window-size';
 import type { ClassCounts } from './use-class-counts';
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 interface ClassTileFaceProps extends ClassCounts {
   name: string;
   color: ClassColor;
   subtitle?: ReactNode;
+  /** Whether the tile fills the height of its grid cell. */
+  isStretched?: boolean;
 }
 
-/** What a class tile shows, on Home and as the Class editor's preview. */
+/** What a class tile shows, on Home, in its menu and as the Class editor's preview. */
 export function ClassTileFace({
   name,
   color,
   subtitle,
   studentCount,
   connectedCount,
+  isStretched = false,
 }: ClassTileFaceProps): ReactNode {
   return (
     <YStack
-      flexGrow={1}
+      flexGrow={isStretched ? 1 : 0}
       justifyContent="space-between"
       gap={16}
       minHeight={140}
@@ -37,7 +42,10 @@ export function ClassTileFace({
       backgroundColor={CLASS_COLORS[color]}
     >
       <YStack paddingRight={36}>
-        <Text variant={name.length > 16 ? 'heading' : 'title'} color={ON_CLASS_COLOR}>
+        <Text
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+          color={ON_CLASS_COLOR}
+        >
           {name}
         </Text>
         {subtitle ? (

@@ -29,6 +29,7 @@ export function ClassTile({ classRow: { id, name, color } }: { classRow: Class }
       >
         <ClassTileFace
           {...counts}
+          isStretched
           name={name}
           color={color}
           subtitle={

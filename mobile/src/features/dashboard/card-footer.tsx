@@ -22,7 +22,7 @@ export function CardFooter({ student, cardData, layout, color }: CardContentProp
         lineHeight={Math.round(timeFontSize * 1.25)}
         style={TABULAR_FIGURES}
       >
-        {fidgetMs === null ? '––:––' : formatTimer(fidgetMs)}
+        {fidgetMs === null ? '--:--' : formatTimer(fidgetMs)}
       </Text>
       {fidgetMs === null ? null : (
         <RecentActivityBars

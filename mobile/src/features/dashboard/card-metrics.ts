@@ -13,16 +13,30 @@ export interface CardMetrics {
   isStacked: boolean;
 }
 
-export const COMPACT_CARD_METRICS: CardMetrics = {
+/** Tall enough for a label of two lines, which its width needs. */
+export const SMALLEST_CARD_METRICS: CardMetrics = {
   minWidth: 104,
-  minHeight: 96,
+  minHeight: 90,
   padding: 8,
   radius: 16,
   nameFontSize: 22,
   labelFontSize: 12,
   timeFontSize: 14,
-  glyphWidth: 16,
+  glyphWidth: 14,
   iconWidth: 15,
+  isStacked: false,
+};
+
+const REGULAR_CARD_METRICS: CardMetrics = {
+  minWidth: 144,
+  minHeight: 108,
+  padding: 12,
+  radius: 20,
+  nameFontSize: 28,
+  labelFontSize: 14,
+  timeFontSize: 17,
+  glyphWidth: 22,
+  iconWidth: 20,
   isStacked: false,
 };
 
@@ -30,19 +44,19 @@ export const COMPACT_CARD_METRICS: CardMetrics = {
 export const CARD_METRICS: CardMetrics[] = [
   {
     minWidth: 230,
-    minHeight: 250,
+    minHeight: 230,
     padding: 22,
     radius: 28,
     nameFontSize: 56,
     labelFontSize: 22,
     timeFontSize: 28,
-    glyphWidth: 60,
+    glyphWidth: 56,
     iconWidth: 26,
     isStacked: true,
   },
   {
     minWidth: 165,
-    minHeight: 190,
+    minHeight: 175,
     padding: 16,
     radius: 24,
     nameFontSize: 36,
@@ -52,17 +66,8 @@ export const CARD_METRICS: CardMetrics[] = [
     iconWidth: 22,
     isStacked: true,
   },
-  {
-    minWidth: 150,
-    minHeight: 118,
-    padding: 12,
-    radius: 20,
-    nameFontSize: 28,
-    labelFontSize: 14,
-    timeFontSize: 17,
-    glyphWidth: 24,
-    iconWidth: 20,
-    isStacked: false,
-  },
-  COMPACT_CARD_METRICS,
+  REGULAR_CARD_METRICS,
+  { ...REGULAR_CARD_METRICS, minWidth: 138, minHeight: 90, padding: 10, nameFontSize: 22 },
+  { ...SMALLEST_CARD_METRICS, minWidth: 134, minHeight: 74 },
+  SMALLEST_CARD_METRICS,
 ];

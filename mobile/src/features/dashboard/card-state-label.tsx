@@ -1,22 +1,17 @@
 import type { ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
-import { useNowMs } from '../../services/use-now-ms';
-import { formatAge } from '../../ui/format-time';
 import { StateGlyph } from '../../ui/state-glyph';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme/use-palette';
 import type { CardContentProps } from './card-content-props';
 import { getDisplayState } from './card-status';
-import { useStateAppearance } from './use-state-appearance';
 
 export function CardStateLabel({ cardData, layout, color }: CardContentProps): ReactNode {
-  const { status, connection, lastSeenAtMs } = cardData;
+  const { status, statusLabel } = cardData;
   const { isStacked, glyphWidth, labelFontSize } = layout.metrics;
   const palette = usePalette();
-  const { statusLabels } = useStateAppearance();
   const displayState = getDisplayState(status);
-  const label = connection === 'connecting' ? 'Connecting…' : statusLabels[status];
 
   return (
     <XStack
@@ -38,12 +33,8 @@ export function CardStateLabel({ cardData, layout, color }: CardContentProps): R
         fontSize={labelFontSize}
         lineHeight={Math.round(labelFontSize * 1.2)}
       >
-        {lastSeenAtMs === null ? label : <LastSeenLabel lastSeenAtMs={lastSeenAtMs} />}
+        {statusLabel}
       </Text>
     </XStack>
   );
-}
-
-function LastSeenLabel({ lastSeenAtMs }: { lastSeenAtMs: number }): ReactNode {
-  return `Last seen ${formatAge(useNowMs(1000) - lastSeenAtMs)}`;
 }

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { computeGridLayout } from './compute-grid-layout';
 
 // What each window leaves for cards after its safe areas, the header and the medical notice.

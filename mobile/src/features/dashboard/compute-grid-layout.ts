@@ -1,8 +1,9 @@
-import { CARD_METRICS, type CardMetrics, COMPACT_CARD_METRICS } from './card-metrics';
+import { CARD_METRICS, type CardMetrics, SMALLEST_CARD_METRICS } from './card-metrics';
 
-const MAX_CARD_WIDTH = 280;
-const MAX_HEIGHT_TO_WIDTH_RATIO = 1.2;
-const PREFERRED_WIDTH_TO_HEIGHT_RATIO = 1.2;
+const MAX_CARD_WIDTH = 390;
+const MAX_CARD_HEIGHT = 350;
+const MAX_HEIGHT_TO_WIDTH_RATIO = 1.3;
+const PREFERRED_WIDTH_TO_HEIGHT_RATIO = 1.15;
 const MIN_WIDE_GRID_WIDTH = 700;
 
 interface GridConstraints {
@@ -10,49 +11,64 @@ interface GridConstraints {
   height: number;
   cardCount: number;
   fontScale: number;
+  /** The part of `height` that banners take. It never changes the number of columns. */
+  bannerHeight?: number;
 }
 
-interface CardSize {
+export interface GridLayout {
   columnCount: number;
   cardWidth: number;
   cardHeight: number;
-}
-
-export interface GridLayout extends CardSize {
   gap: number;
   fontScale: number;
   metrics: CardMetrics;
+  isScrolling: boolean;
 }
 
-function fitCards(constraints: GridConstraints, columnCount: number, gap: number): CardSize {
+function fitCards(constraints: GridConstraints, columnCount: number): GridLayout {
   const { width, height, cardCount, fontScale } = constraints;
+  const gap = width >= MIN_WIDE_GRID_WIDTH ? 14 : 10;
   const rowCount = Math.ceil(cardCount / columnCount);
-  const cardWidth = Math.min((width + gap) / columnCount - gap, MAX_CARD_WIDTH * fontScale);
-  const cardHeight = Math.min(
-    (height + gap) / rowCount - gap,
-    cardWidth * MAX_HEIGHT_TO_WIDTH_RATIO,
+  const rowHeight = (height + gap) / rowCount - gap;
+  const cardWidth = Math.floor(
+    Math.min((width + gap) / columnCount - gap, MAX_CARD_WIDTH * fontScale),
   );
-  return { columnCount, cardWidth: Math.floor(cardWidth), cardHeight: Math.floor(cardHeight) };
+  const maxHeight = Math.min(
+    rowHeight,
+    cardWidth * MAX_HEIGHT_TO_WIDTH_RATIO,
+    MAX_CARD_HEIGHT * fontScale,
+  );
+
+  const candidates = CARD_METRICS.filter(({ minWidth }) => cardWidth >= minWidth * fontScale);
+  const fittingMetrics = candidates.find(({ minHeight }) => maxHeight >= minHeight * fontScale);
+  const metrics = fittingMetrics ?? SMALLEST_CARD_METRICS;
+  const cardHeight = Math.floor(Math.max(maxHeight, metrics.minHeight * fontScale));
+  return {
+    columnCount,
+    cardWidth,
+    cardHeight,
+    gap,
+    fontScale,
+    metrics,
+    isScrolling: !fittingMetrics,
+  };
 }
 
-function getContentHeight({ cardWidth, cardHeight }: CardSize): number {
+function getUsableHeight({ cardWidth, cardHeight }: GridLayout): number {
   return Math.min(cardHeight, cardWidth / PREFERRED_WIDTH_TO_HEIGHT_RATIO);
 }
 
-function selectCardSize(constraints: GridConstraints, gap: number): CardSize {
-  const { width, fontScale } = constraints;
-  const minCardWidth = COMPACT_CARD_METRICS.minWidth * fontScale;
-  const minCardHeight = Math.ceil(COMPACT_CARD_METRICS.minHeight * fontScale);
-  const maxColumnCount = Math.max(1, Math.floor((width + gap) / (minCardWidth + gap)));
-
+function selectColumnCount(constraints: GridConstraints): number {
+  const minCardWidth = SMALLEST_CARD_METRICS.minWidth * constraints.fontScale;
   // Starting at two columns keeps a class of one or two from filling a phone's whole width.
-  let bestSize = fitCards(constraints, Math.min(2, maxColumnCount), gap);
-  for (let columnCount = 3; columnCount <= maxColumnCount; columnCount += 1) {
-    const size = fitCards(constraints, columnCount, gap);
-    if (getContentHeight(size) > getContentHeight(bestSize)) bestSize = size;
-  }
-  if (bestSize.cardHeight >= minCardHeight) return bestSize;
-  return { ...fitCards(constraints, maxColumnCount, gap), cardHeight: minCardHeight };
+  const layouts = Array.from({ length: Math.floor(constraints.width / minCardWidth) }, (_, index) =>
+    fitCards(constraints, index + 2),
+  ).filter(({ cardWidth }) => cardWidth >= minCardWidth);
+
+  const [largestLayout] = layouts
+    .filter(({ isScrolling }) => !isScrolling)
+    .sort((first, second) => getUsableHeight(second) - getUsableHeight(first));
+  return (largestLayout ?? layouts.at(-1))?.columnCount ?? 1;
 }
 
 /**
@@ -60,12 +76,9 @@ function selectCardSize(constraints: GridConstraints, gap: number): CardSize {
  * cards do not fit, returns those, and the grid scrolls.
  */
 export function computeGridLayout(constraints: GridConstraints): GridLayout {
-  const { width, fontScale } = constraints;
-  const gap = width >= MIN_WIDE_GRID_WIDTH ? 14 : 10;
-  const size = selectCardSize(constraints, gap);
-  const metrics = CARD_METRICS.find(
-    ({ minWidth, minHeight }) =>
-      size.cardWidth >= minWidth * fontScale && size.cardHeight >= minHeight * fontScale,
+  const { height, bannerHeight = 0 } = constraints;
+  return fitCards(
+    { ...constraints, height: height - bannerHeight },
+    selectColumnCount(constraints),
   );
-  return { ...size, gap, fontScale, metrics: metrics ?? COMPACT_CARD_METRICS };
 }

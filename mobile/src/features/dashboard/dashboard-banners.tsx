@@ -12,6 +12,7 @@ import {
 import { Banner } from '../../ui/banner';
 import { formatApproximateDuration } from '../../ui/format-time';
 import { BluetoothBanner } from '../pairing/bluetooth-banner';
+import { useBluetoothProblem } from '../pairing/use-bluetooth-problem';
 import { OfflineBanner } from '../sync/offline-banner';
 import { MissingWatchesBanner } from '../watches/missing-watches-banner';
 import { NoReadingsBanner } from './no-readings-banner';
@@ -24,6 +25,9 @@ interface DashboardBannersProps {
 export function DashboardBanners({ classId, students }: DashboardBannersProps): ReactNode {
   const isSessionRunning = useClassMonitor((state) => state.runningClassId === classId);
   const hasWatches = students.some(({ watchId }) => watchId !== null);
+  const bluetoothProblem = useBluetoothProblem();
+  // Once some students have watches, the offer to equip the rest gives way to more urgent things.
+  const isOfferHidden = hasWatches && (isSessionRunning || bluetoothProblem !== null);
 
   return (
     <YStack gap={8}>
@@ -31,7 +35,7 @@ export function DashboardBanners({ classId, students }: DashboardBannersProps): 
       {hasWatches ? <NoReadingsBanner students={students} /> : null}
       <BackgroundGapBanner />
       <ConnectionLimitBanner students={students} />
-      {hasWatches && isSessionRunning ? null : <MissingWatchesBanner classId={classId} />}
+      {isOfferHidden ? null : <MissingWatchesBanner classId={classId} />}
       <OfflineBanner />
       {/* An empty last child makes `gap` also separate the last banner from the cards. */}
       <YStack />

@@ -71,7 +71,7 @@ function Dashboard({ classRow }: { classRow: Class }): ReactNode {
       <StudentGrid
         ref={gridRef}
         students={students}
-        header={<DashboardBanners classId={classRow.id} students={students} />}
+        banners={<DashboardBanners classId={classRow.id} students={students} />}
       />
       <YStack>{notice}</YStack>
     </YStack>

@@ -28,16 +28,18 @@ export function StudentCard({ student, layout }: StudentCardProps): ReactNode {
   const { id, displayName, watchId } = student;
   const { cardWidth, cardHeight, metrics } = layout;
   const palette = usePalette();
-  const { isPrivacyModeEnabled, stateColors, statusLabels } = useStateAppearance();
+  const { isPrivacyModeEnabled, stateColors } = useStateAppearance();
   const cardData = useCardData(student);
-  const { status, connection, fidgetMs } = cardData;
+  const { status, statusLabel, connection, fidgetMs } = cardData;
   const displayState = getDisplayState(status);
   const { fill, text } = stateColors[displayState];
   const contentProps = { student, cardData, layout, color: text };
 
-  const spokenParts = [displayName, statusLabels[status].toLowerCase()];
+  const spokenParts = [displayName, statusLabel.toLowerCase()];
   if (fidgetMs !== null && !isPrivacyModeEnabled) spokenParts.push(formatSpokenDuration(fidgetMs));
-  if (connection !== 'disconnected') spokenParts.push(CONNECTION_LABELS[connection].toLowerCase());
+  if (connection === 'connected' || connection === 'lost') {
+    spokenParts.push(CONNECTION_LABELS[connection].toLowerCase());
+  }
 
   return (
     <Touchable

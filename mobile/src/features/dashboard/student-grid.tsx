@@ -13,20 +13,21 @@ export interface StudentGridHandle {
 
 interface StudentGridProps {
   students: Student[];
-  /** Scrolls with the cards, which get the height that it leaves. */
-  header: ReactNode;
+  /** They scroll with the cards, which get the remaining height. */
+  banners: ReactNode;
   ref: Ref<StudentGridHandle>;
 }
 
-export function StudentGrid({ students, header, ref }: StudentGridProps): ReactNode {
+export function StudentGrid({ students, banners, ref }: StudentGridProps): ReactNode {
   const windowDimensions = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const { width, height } = viewport.width > 0 ? viewport : windowDimensions;
   const layout = computeGridLayout({
     width: width - 2 * HALO_WIDTH,
-    height: height - 2 * HALO_WIDTH - headerHeight,
+    height: height - 2 * HALO_WIDTH,
+    bannerHeight,
     cardCount: students.length,
     fontScale: Math.min(Math.max(windowDimensions.fontScale, 1), MAX_FONT_SCALE),
   });
@@ -35,7 +36,7 @@ export function StudentGrid({ students, header, ref }: StudentGridProps): ReactN
   useImperativeHandle(ref, () => ({
     scrollToCard: (cardIndex) => {
       const rowIndex = Math.floor(cardIndex / columnCount);
-      scrollViewRef.current?.scrollTo({ y: headerHeight + rowIndex * (cardHeight + gap) });
+      scrollViewRef.current?.scrollTo({ y: bannerHeight + rowIndex * (cardHeight + gap) });
     },
   }));
 
@@ -47,8 +48,8 @@ export function StudentGrid({ students, header, ref }: StudentGridProps): ReactN
       style={{ marginHorizontal: -HALO_WIDTH }}
       contentContainerStyle={{ padding: HALO_WIDTH }}
     >
-      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-        {header}
+      <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+        {banners}
       </View>
       <XStack
         flexWrap="wrap"

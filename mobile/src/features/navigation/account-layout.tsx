@@ -15,7 +15,7 @@ const OPTIONS_BY_ROUTE_NAME = {
   pairing: { title: 'Pair watches' },
   'classes/new': createModalOptions('New class'),
   'classes/[classId]/edit': createModalOptions('Edit class'),
-  'classes/[classId]/menu': createSheetOptions(0.5),
+  'classes/[classId]/menu': createSheetOptions(0.65),
   'classes/[classId]/options': createSheetOptions(0.75),
   // iOS 26 starts the back gesture anywhere by default, which would capture a row's swipe.
   'classes/[classId]/roster': { title: 'Roster', fullScreenGestureEnabled: false },

@@ -39,7 +39,7 @@ export function PairingScreen(): ReactNode {
   );
 
   return (
-    <Screen footer={bluetoothProblem ? null : scanButton}>
+    <Screen footer={bluetoothProblem || scanStatus === 'pending' ? null : scanButton}>
       <OfflineBanner />
       <PairingStatus hasScanEnded={hasScanEnded} discoveredWatches={discoveredWatches} />
       {bluetoothProblem ? null : (

@@ -50,7 +50,7 @@ export function PastedRosterFields({ pastedRoster, onSubmit }: PastedRosterField
             <SwitchRow
               icon={ArrowRightLeft}
               title="Last name comes first"
-              subtitle="Turn on if the initials look reversed."
+              subtitle="If the initials look reversed"
               isOn={nameOrder === 'familyFirst'}
               onChange={(isOn) => setNameOrder(isOn ? 'familyFirst' : 'givenFirst')}
             />

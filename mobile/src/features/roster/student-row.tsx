@@ -55,38 +55,40 @@ export function StudentRow({ student, isFirst, isLast }: StudentRowProps): React
         <RowSeparator position="absolute" left={0} right={0} zIndex={1} />
       )}
       <SwipeToDelete label={`Delete ${student.displayName}`} onDelete={requestDeletion}>
-        <XStack minHeight={60} backgroundColor={isDragged ? '$accentTint' : '$surface'}>
-          <Touchable
-            {...accessibilityProps}
-            aria-label={[student.displayName, ...details].join(', ')}
-            onPress={() => router.navigate(`/students/${student.id}`)}
-            onLongPress={startDrag}
-            style={{
-              flex: 1,
-              paddingLeft: 16,
-              paddingVertical: 8,
-              ...(isDragged && { opacity: 1 }),
-            }}
-          >
-            <Text variant="strong">{student.displayName}</Text>
-            <XStack alignItems="center" gap={6}>
-              {watch ? <ConnectionDot isConnected={isConnected} /> : null}
-              <Text variant="footnote" color="$muted">
-                {isConnected ? details[0] : details.join(' · ')}
-              </Text>
-            </XStack>
-          </Touchable>
-          {/* Screen readers reorder with the row's actions instead. */}
-          <Touchable
-            accessible={false}
-            aria-label={`Reorder ${student.displayName}`}
-            delayLongPress={DRAG_DELAY_MS}
-            onLongPress={startDrag}
-            style={{ paddingHorizontal: 16 }}
-          >
-            <Icon icon={GripHorizontal} color="muted" />
-          </Touchable>
-        </XStack>
+        {({ isRevealed }) => (
+          <XStack minHeight={60} backgroundColor={isDragged ? '$accentTint' : '$surface'}>
+            <Touchable
+              {...accessibilityProps}
+              aria-label={[student.displayName, ...details].join(', ')}
+              onPress={isRevealed ? undefined : () => router.navigate(`/students/${student.id}`)}
+              onLongPress={startDrag}
+              style={{
+                flex: 1,
+                paddingLeft: 16,
+                paddingVertical: 8,
+                ...(isDragged && { opacity: 1 }),
+              }}
+            >
+              <Text variant="strong">{student.displayName}</Text>
+              <XStack alignItems="center" gap={6}>
+                {watch ? <ConnectionDot isConnected={isConnected} /> : null}
+                <Text variant="footnote" color="$muted">
+                  {isConnected ? details[0] : details.join(' · ')}
+                </Text>
+              </XStack>
+            </Touchable>
+            {/* Screen readers reorder with the row's actions instead. */}
+            <Touchable
+              accessible={false}
+              aria-label={`Reorder ${student.displayName}`}
+              delayLongPress={DRAG_DELAY_MS}
+              onLongPress={startDrag}
+              style={{ paddingHorizontal: 16 }}
+            >
+              <Icon icon={GripHorizontal} color="muted" />
+            </Touchable>
+          </XStack>
+        )}
       </SwipeToDelete>
     </ContentColumn>
   );

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -13,9 +12,10 @@ import { Touchable } from '../../ui/touchable';
 const ACTION_WIDTH = 104;
 const DEFAULT_ACTIVATION_OFFSET = 10;
 
-interface SwipeToDeleteProps extends PropsWithChildren {
+interface SwipeToDeleteProps {
   label: string;
   onDelete: () => void;
+  children: (state: { isRevealed: boolean }) => ReactNode;
 }
 
 export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps): ReactNode {
@@ -51,8 +51,7 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
         </YStack>
       )}
     >
-      {/* A tap on a revealed row closes it instead of pressing it. */}
-      <View style={{ pointerEvents: isRevealed ? 'none' : 'auto' }}>{children}</View>
+      {children({ isRevealed })}
     </ReanimatedSwipeable>
   );
 }

@@ -7,18 +7,18 @@ import type { AuthResult } from '../../auth/auth-controller';
 import { useAccountServices } from '../../services/account-context';
 import { useAppController } from '../../services/app-context';
 import { Button } from '../../ui/button';
+import { InlineMessage } from '../../ui/inline-message';
 import { PasswordField } from '../../ui/password-field';
 import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/heading';
 import { Text } from '../../ui/text';
-import { describeAuthFailure } from '../auth/describe-auth-failure';
 import { useAuthRequest } from '../auth/use-auth-request';
 import { ModalHeader } from '../navigation/modal-header';
 
 export function DeleteAccountScreen(): ReactNode {
   const { auth, services } = useAppController();
   const { account } = useAccountServices();
-  const { status, failure, sendRequest, clearFailure } = useAuthRequest();
+  const { status, failureMessages, sendRequest, clearFailure } = useAuthRequest();
 
   async function deleteAccount(password: string): Promise<AuthResult> {
     const result = await auth.deleteAccount(password);
@@ -48,12 +48,13 @@ export function DeleteAccountScreen(): ReactNode {
         {(field) => (
           <PasswordField
             field={field}
-            errorMessage={failure ? describeAuthFailure(failure) : undefined}
+            errorMessage={failureMessages.password}
             autoComplete="current-password"
             enterKeyHint="done"
           />
         )}
       </form.Field>
+      {failureMessages.form ? <InlineMessage kind="error" message={failureMessages.form} /> : null}
       <Button
         label="Delete my account"
         variant="destructive"

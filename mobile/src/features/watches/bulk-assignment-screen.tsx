@@ -1,7 +1,7 @@
 import type { Class } from '@classroom/domain/snapshot';
 import { router } from 'expo-router';
 import WatchIcon from 'lucide-react-native/icons/watch';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { useAccountServices, useClassMonitor, useSnapshot } from '../../services/account-context';
 import { useServices } from '../../services/app-context';
@@ -29,7 +29,9 @@ export function BulkAssignmentScreen(): ReactNode {
 function BulkAssignment({ classRow }: { classRow: Class }): ReactNode {
   const { showToast } = useServices();
   const { classMonitor, rosterSync } = useAccountServices();
-  const { proposals, studentsWithoutWatch } = proposeWatchAssignments(useSnapshot(), classRow.id);
+  // Deferred, so that the confirmed proposals stay visible while the screen closes.
+  const snapshot = useDeferredValue(useSnapshot());
+  const { proposals, studentsWithoutWatch } = proposeWatchAssignments(snapshot, classRow.id);
   const runningClassId = useClassMonitor((state) => state.runningClassId);
   const confirmSessionEnd = useConfirmSessionEnd();
   const { finishEditing } = useDiscardGuard({ hasUnsavedEdits: false });

@@ -31,7 +31,7 @@ export function MissingWatchesBanner({ classId }: { classId: string }): ReactNod
   return (
     <Banner
       icon={WatchIcon}
-      message={`${formatCount(students.length - assignedCount, 'student')} without a watch.`}
+      message={`${formatCount(students.length - assignedCount, 'student')} with no watch.`}
       action={{
         label: 'Hand out watches',
         onPress: () => router.navigate(`/classes/${classId}/assign-watches`),

@@ -19,9 +19,7 @@ interface ProposalRowProps {
 export function ProposalRow({ proposal, isIncluded, onToggle }: ProposalRowProps): ReactNode {
   const { student, watch, previousStudent } = proposal;
   const source = useRoster(({ snapshot }) =>
-    previousStudent
-      ? `From ${formatStudentWithClass(snapshot, previousStudent)}`
-      : 'Gets a spare watch',
+    previousStudent ? `From ${formatStudentWithClass(snapshot, previousStudent)}` : 'Spare watch',
   );
 
   return (

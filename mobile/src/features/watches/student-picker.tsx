@@ -1,10 +1,13 @@
 import type { Student } from '@classroom/domain/snapshot';
 import { findWatch, listClassStudents } from '@classroom/domain/snapshot-queries';
+import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 
 import { useSnapshot } from '../../services/account-context';
-import { InlineMessage } from '../../ui/inline-message';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { IconIllustration } from '../../ui/icon-illustration';
 import { ListGroup } from '../../ui/list-group';
 import { RadioRow } from '../../ui/radio-row';
 import { Section } from '../../ui/section';
@@ -33,10 +36,13 @@ export function StudentPicker({
   if (sections.length === 0) {
     if (classId) return <EmptyRoster classId={classId} />;
     return (
-      <InlineMessage
-        kind="note"
-        message="No students yet. Add a class with students, then hand out this watch from its roster."
-      />
+      <EmptyState
+        illustration={<IconIllustration icon={User} />}
+        title="No students yet"
+        message="Add a class with students, then hand out this watch from its roster."
+      >
+        <Button label="Back to classes" onPress={() => router.dismissTo('/')} />
+      </EmptyState>
     );
   }
 

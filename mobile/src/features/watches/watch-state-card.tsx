@@ -7,7 +7,7 @@ import { StateGlyph } from '../../ui/state-glyph';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme/use-palette';
 import { getDisplayState } from '../dashboard/card-status';
-import { useStateAppearance } from '../dashboard/use-state-appearance';
+import { SHORT_STATE_LABELS, useStateAppearance } from '../dashboard/use-state-appearance';
 
 export function WatchStateCard({ watchId, title }: { watchId: string; title: string }): ReactNode {
   const palette = usePalette();
@@ -33,7 +33,7 @@ export function WatchStateCard({ watchId, title }: { watchId: string; title: str
           {title}
         </Text>
         <Text variant="strong" color={`$${text}`}>
-          {statusLabels[status]}
+          {status === 'notConnected' ? SHORT_STATE_LABELS.noData : statusLabels[status]}
         </Text>
       </YStack>
       <StateGlyph state={displayState} color={palette[text]} width={64} />

@@ -21,7 +21,12 @@ export const tamaguiConfig = createTamagui({
     zIndex: { true: 0 },
   },
   themes: PALETTES,
-  settings: { defaultFont: 'regular', disableSSR: true, styleCompat: 'react-native' },
+  settings: {
+    defaultFont: 'regular',
+    defaultPosition: 'relative',
+    disableSSR: true,
+    styleCompat: 'react-native',
+  },
 });
 
 type AppTamaguiConfig = typeof tamaguiConfig;
