@@ -1,3 +1,5 @@
+import type { TableName } from '@classroom/domain/mutation';
+
 import { deleteRow } from '../../support/mutation-factories';
 import type { AppDriver } from '../support/app-driver';
 import { reconnectNetwork } from '../support/device-steps';

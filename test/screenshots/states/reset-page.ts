@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { createHttpAuthService } from '@classroom/mobile/src/api/http-auth-service';
 
 import { EMPTY_ACCOUNT } from '../support/accounts';
@@ -14,6 +16,7 @@ async function requestResetMail({ apiServer }: AppDriver) {
 
 async function openResetPage(app: AppDriver): Promise<void> {
   const { link } = await requestResetMail(app);
+  assert(link, 'The reset mail has no link');
   await app.page.goto(link);
   await app.getControl('Save password').waitFor();
 }
