@@ -8,7 +8,7 @@ export function AuthLayout(): ReactNode {
   const palette = usePalette();
 
   return (
-    <Stack screenOptions={createStackOptions(palette)}>
+    <Stack screenOptions={{ ...createStackOptions(palette), headerTitle: () => null }}>
       <Stack.Screen name="sign-in" options={{ title: 'Sign in', headerShown: false }} />
     </Stack>
   );

@@ -20,7 +20,7 @@ export function MissingRowScreen({
   return (
     <Screen>
       {/* Header options outlive the component that set them. */}
-      <Stack.Screen options={{ headerTitle: '', headerRight: undefined }} />
+      <Stack.Screen options={{ headerTitle: () => null, headerRight: undefined }} />
       {isLoaded ? (
         <EmptyState
           illustration={<IconIllustration icon={SearchX} />}
