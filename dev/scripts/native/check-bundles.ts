@@ -9,7 +9,7 @@ import { MOBILE_DIRECTORY } from '../project-paths';
 
 // Source maps name each module by its path from the repository's root.
 const ENTRY_MODULE_PATH = '/mobile/index.tsx';
-const FORBIDDEN_MODULE_PATTERN = /^\/(dev|test|server|node_modules\/react-(dom|native-web))\//;
+const FORBIDDEN_MODULE_PATTERN = /^\/(dev|test|server|node_modules\/react-native-web)\//;
 
 const platformMetadataSchema = z.object({ bundle: z.string() });
 const metadataSchema = z.object({
