@@ -34,7 +34,7 @@ function decodeGreyLevels(page: Page, png: Buffer) {
 async function captureCardImages({ page, getControl }: AppDriver): Promise<CardImage[]> {
   const steps = [
     ...ACTIVITY_STATES.map((state) => ({ state, changes: { activityState: state } })),
-    { state: 'not connected', changes: { isInRange: false } },
+    { state: 'last seen', changes: { isInRange: false } },
   ];
   const images: CardImage[] = [];
   for (const { state, changes } of steps) {
