@@ -72,7 +72,10 @@ export async function startServerInstance(databaseUrl: string, environment: Envi
 /** Starts a server instance on a new database, which `stop` drops. */
 export async function startTestServer(environment: Environment = {}) {
   const database = await createTestDatabase();
-  const instance = await startServerInstance(database.url, environment);
+  const instance = await startServerInstance(database.url, environment).catch(async (error) => {
+    await database.drop();
+    throw error;
+  });
 
   return {
     ...instance,

@@ -55,7 +55,7 @@ function renderHtmlBody({ email, resetUrl }: ResetMailFields): string {
         <h1 style="${STYLES.heading}">Reset your password</h1>
         <div>You asked for a new password for <b>${escapeHtml(email)}</b>.</div>
         <a class="button" style="${STYLES.button}" href="${escapedUrl}">Choose a new password</a>
-        <p class="note" style="${STYLES.note}">${LIFETIME_NOTICE}</p>
+        <p class="note" style="${STYLES.note};padding:0">${LIFETIME_NOTICE}</p>
       </div>
       <p class="note" style="${STYLES.note}">${UNREQUESTED_NOTICE}</p>
       <p class="note" style="${STYLES.note}">
