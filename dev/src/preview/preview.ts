@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createInMemoryBackend } from '../fakes/in-memory-backend';
 import { addSampleWatches } from '../sample/add-sample-watches';
+import { restoreSampleAccount } from '../sample/restore-sample-account';
 import { SAMPLE_CREDENTIALS } from '../sample/sample-data';
 import { seedSampleAccount } from '../sample/seed-sample-account';
 import { createWatchSimulator, type WatchSimulator } from '../simulator/watch-simulator';
@@ -62,22 +63,9 @@ export function createPreview(apiUrl: string | null): Preview {
     launchApplication();
   }
 
-  /** The fakes lose every token at a reload, so the sample account's auth session is renewed. */
-  async function restoreSampleAccount(): Promise<void> {
-    await seedSampleAccount({ backend, credentials: SAMPLE_CREDENTIALS, createUuid });
-    const auth = createAuthController({ ...services, ...backend });
-    await auth.restoreAuthSession();
-    const authState = auth.store.getState();
-    if (authState.status !== 'signedIn') return;
-    await auth.signOut();
-    if (authState.authSession.account.email === SAMPLE_CREDENTIALS.email) {
-      await auth.signIn(SAMPLE_CREDENTIALS);
-    }
-  }
-
   async function startPreview(): Promise<void> {
     addSampleWatches(simulator);
-    if (!apiUrl) await restoreSampleAccount();
+    if (!apiUrl) await restoreSampleAccount(backend, services);
     launchApplication();
   }
 
