@@ -18,6 +18,9 @@ jest.mock('expo-linking', () => ({
   createURL: (path: string) => `classglance://${path}`,
 }));
 
+// React captures a stack for every element in development. Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 10;
+
 const consoleMessages: string[] = [];
 
 // Recorded rather than thrown, because React and the app would catch an error thrown from here.

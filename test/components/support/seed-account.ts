@@ -16,6 +16,8 @@ export interface RosterSeed {
   watches?: (string | null)[];
 }
 
+export const ROOM_4: RosterSeed = { classes: { 'Room 4': ['AB', 'CD'] }, watches: ['AB', 'CD'] };
+
 /** Creates an account with the rows of `seed`, and brings its watches in range of `device`. */
 export async function seedAccount(device: TestDevice, { classes = {}, watches = [] }: RosterSeed) {
   const authSession = await device.backend.authService.signUp(CREDENTIALS);

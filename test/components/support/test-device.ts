@@ -40,5 +40,13 @@ export function createTestDevice() {
     hideSplashScreen: jest.fn(),
   } satisfies Services;
 
-  return { services, backend, bleManager, deviceStatus, hasWakeLock: () => wakeLockCount > 0 };
+  return {
+    services,
+    backend,
+    bleManager,
+    deviceStatus,
+    hasWakeLock: () => wakeLockCount > 0,
+    listToasts: () => services.showToast.mock.calls.map(([toast]) => toast),
+    getLastConfirmation: () => services.requestConfirmation.mock.lastCall?.[0],
+  };
 }
