@@ -36,7 +36,7 @@ test('a password set through the mailed link signs in', async ({ page, previewSe
   await getTextField(page, 'Email').fill(email);
   await getButton(page, 'Forgot password').click();
   await getButton(page, 'Send reset link').click();
-  const { link } = await apiServer.waitForMail(email);
+  const { link = '' } = await apiServer.waitForMail(email);
   await submitResetPage(await page.context().newPage(), link, 'a new password');
   await getButton(page, 'Back to sign in').click();
   await submitSignIn(page, { email, password: 'a new password' });
