@@ -1,5 +1,8 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode, useDeferredValue } from 'react';
 import { styled, YStack } from 'tamagui';
+
+// About one screen of rows. A longer list renders its other rows right after the first paint.
+const INITIAL_ROW_COUNT = 14;
 
 export const RowSeparator = styled(YStack, {
   height: 1,
@@ -15,7 +18,8 @@ interface ListGroupProps {
 
 /** A rounded surface with a separator between its children. */
 export function ListGroup({ children, ...props }: ListGroupProps): ReactNode {
-  const rows = Children.toArray(children).filter(isValidElement);
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const rows = Children.toArray(children).filter(isValidElement).slice(0, rowLimit);
 
   return (
     <YStack borderRadius="$card" backgroundColor="$surface" overflow="hidden" {...props}>

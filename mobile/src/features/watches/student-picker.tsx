@@ -2,7 +2,7 @@ import type { Student } from '@classroom/domain/snapshot';
 import { findWatch, listClassStudents } from '@classroom/domain/snapshot-queries';
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { useSnapshot } from '../../services/account-context';
 import { Button } from '../../ui/button';
@@ -14,6 +14,9 @@ import { Section } from '../../ui/section';
 import { sortClasses } from '../classes/sort-classes';
 import { EmptyRoster } from '../roster/empty-roster';
 import { formatWatchName } from './watch-labels';
+
+// The other classes render right after the first paint.
+const INITIAL_SECTION_COUNT = 2;
 
 interface StudentPickerProps {
   /** Undefined lists the students of every class. */
@@ -28,6 +31,7 @@ export function StudentPicker({
   onSelect,
 }: StudentPickerProps): ReactNode {
   const snapshot = useSnapshot();
+  const sectionLimit = useDeferredValue(Infinity, INITIAL_SECTION_COUNT);
   const sections = sortClasses(snapshot.classes)
     .filter(({ id }) => classId === undefined || id === classId)
     .map(({ id, name }) => ({ id, name, students: listClassStudents(snapshot, id) }))
@@ -46,7 +50,7 @@ export function StudentPicker({
     );
   }
 
-  return sections.map(({ id, name, students }) => (
+  return sections.slice(0, sectionLimit).map(({ id, name, students }) => (
     <Section key={id} title={name}>
       <ListGroup role="radiogroup" aria-label={name}>
         {students.map((student) => {
