@@ -1,4 +1,5 @@
 import { Button } from '@classroom/mobile/src/ui/button';
+import { Heading } from '@classroom/mobile/src/ui/heading';
 import { Text } from '@classroom/mobile/src/ui/text';
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
@@ -26,9 +27,7 @@ export function ConfirmationDialog({ feedback }: { feedback: Feedback }): ReactN
         backgroundColor="rgba(0, 0, 0, 0.45)"
       >
         <FloatingSurface width="100%" maxWidth={340} padding={20} gap={8}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <Heading variant="heading">{title}</Heading>
           <Text color="$muted">{message}</Text>
           <XStack flexWrap="wrap-reverse" gap={8} marginTop={12}>
             <Button
