@@ -4,7 +4,7 @@ import type { Locator } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 12;
 
-export async function getCenter(locator: Locator) {
+async function getCenter(locator: Locator) {
   const box = await locator.boundingBox();
   assert(box, `${locator} is not visible`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
