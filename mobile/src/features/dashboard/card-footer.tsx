@@ -7,10 +7,21 @@ import type { CardContentProps } from './card-content-props';
 import { RecentActivityBars } from './recent-activity-bars';
 
 const BARS_WIDTH_RATIO = 0.46;
+const MAX_BARS_WIDTH = 120;
 
 export function CardFooter({ student, cardData, layout, color }: CardContentProps): ReactNode {
   const { fidgetMs } = cardData;
-  const { timeFontSize, padding } = layout.metrics;
+  const { timeFontSize, labelFontSize, padding } = layout.metrics;
+  const lineHeight = Math.round(timeFontSize * 1.25);
+  const barsWidth = Math.min((layout.cardWidth - 2 * padding) * BARS_WIDTH_RATIO, MAX_BARS_WIDTH);
+
+  if (fidgetMs === null && student.watchId === null) {
+    return (
+      <Text color={`$${color}`} fontSize={labelFontSize} lineHeight={lineHeight}>
+        Tap to assign
+      </Text>
+    );
+  }
 
   return (
     <XStack alignItems="center" justifyContent="space-between">
@@ -19,7 +30,7 @@ export function CardFooter({ student, cardData, layout, color }: CardContentProp
         flexShrink={0}
         color={`$${color}`}
         fontSize={timeFontSize}
-        lineHeight={Math.round(timeFontSize * 1.25)}
+        lineHeight={lineHeight}
         style={TABULAR_FIGURES}
       >
         {fidgetMs === null ? '--:--' : formatTimer(fidgetMs)}
@@ -28,7 +39,7 @@ export function CardFooter({ student, cardData, layout, color }: CardContentProp
         <RecentActivityBars
           student={student}
           color={color}
-          width={Math.floor((layout.cardWidth - 2 * padding) * BARS_WIDTH_RATIO)}
+          width={Math.floor(barsWidth)}
           height={timeFontSize}
         />
       )}

@@ -67,7 +67,7 @@ export const CARD_METRICS: CardMetrics[] = [
     isStacked: true,
   },
   REGULAR_CARD_METRICS,
-  { ...REGULAR_CARD_METRICS, minWidth: 138, minHeight: 90, padding: 10, nameFontSize: 22 },
+  { ...REGULAR_CARD_METRICS, minHeight: 90, padding: 10, nameFontSize: 22 },
   { ...SMALLEST_CARD_METRICS, minWidth: 134, minHeight: 74 },
   SMALLEST_CARD_METRICS,
 ];
