@@ -47,6 +47,8 @@ function createComponentProject(platform) {
 module.exports = {
   // The first render of a test file loads the whole route tree.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     createProject({
       platform: 'ios',

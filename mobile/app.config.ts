@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'com.classglance.app';
 const LIGHT_BACKGROUND_COLOR = '#F6F4EF';
@@ -82,6 +83,25 @@ const plugins: ExpoConfig['plugins'] = [
   ['expo-build-properties', { ios: { enableSceneSupport: true } }],
 ];
 
+// By default Android recreates the activity on these changes, which would end a class session.
+const HANDLED_CONFIG_CHANGES = [
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+  'layoutDirection',
+  'locale',
+];
+
+function withHandledConfigChanges(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults).$;
+    const templateChanges = attributes['android:configChanges']?.split('|') ?? [];
+    const configChanges = new Set([...templateChanges, ...HANDLED_CONFIG_CHANGES]);
+    attributes['android:configChanges'] = Array.from(configChanges).join('|');
+    return manifestConfig;
+  });
+}
+
 export default function createAppConfig(): ExpoConfig {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   if (isReleaseBuild() && !apiUrl.startsWith('https://')) {
@@ -90,7 +110,7 @@ export default function createAppConfig(): ExpoConfig {
     );
   }
 
-  return {
+  return withHandledConfigChanges({
     name: 'Class Glance',
     slug: 'class-glance',
     scheme: 'classglance',
@@ -103,5 +123,5 @@ export default function createAppConfig(): ExpoConfig {
     android,
     plugins,
     experiments: { reactCompiler: true },
-  };
+  });
 }

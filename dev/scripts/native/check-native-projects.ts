@@ -45,10 +45,7 @@ function formatAndroidPermission(attributes: Record<string, string>): string {
   ].join(' ');
 }
 
-async function readAndroidPermissions(projectDirectory: string): Promise<string[]> {
-  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
-    path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
-  );
+function listAndroidPermissions({ manifest }: AndroidConfig.Manifest.AndroidManifest): string[] {
   return [manifest['uses-permission'] ?? [], manifest['uses-permission-sdk-23'] ?? []]
     .flat()
     .map((element) => formatAndroidPermission(element.$));
@@ -88,9 +85,11 @@ export async function checkNativeProjects(projectDirectory: string, apiUrl: stri
   });
 
   checkPermissions('ios', await readIosPermissions(projectDirectory), EXPECTED_IOS_PERMISSIONS);
-  checkPermissions(
-    'android',
-    await readAndroidPermissions(projectDirectory),
-    EXPECTED_ANDROID_PERMISSIONS,
+  const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
   );
+  checkPermissions('android', listAndroidPermissions(manifest), EXPECTED_ANDROID_PERMISSIONS);
+
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest);
+  assert.match(activity.$['android:configChanges'] ?? '', /fontScale/);
 }

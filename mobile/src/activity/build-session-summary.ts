@@ -35,13 +35,13 @@ export interface SessionSummary {
   students: StudentSummary[];
 }
 
-/** Keeps the order of `students`. A running `classSession` is summarized up to its last reading. */
+/** Keeps the order of `students`. */
 export function buildSessionSummary(
-  classSession: ClassSession,
+  classSession: ClassSession & { endedAtMs: number },
   students: Student[],
 ): SessionSummary {
   const { startedAtMs, endedAtMs, activityByStudentId } = classSession;
-  const durationMs = (endedAtMs ?? getLastUpdateAtMs(classSession)) - startedAtMs;
+  const durationMs = endedAtMs - startedAtMs;
   return {
     durationMs,
     students: students.map((student) => {
@@ -49,11 +49,6 @@ export function buildSessionSummary(
       return summarizeTimeline(student, buildTimeline(activity, { startedAtMs, durationMs }));
     }),
   };
-}
-
-function getLastUpdateAtMs({ startedAtMs, activityByStudentId }: ClassSession): number {
-  const activities = Object.values(activityByStudentId);
-  return Math.max(startedAtMs, ...activities.map(({ lastReadingAtMs }) => lastReadingAtMs));
 }
 
 function buildTimeline(

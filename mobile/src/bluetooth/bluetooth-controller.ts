@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { DeviceStatus } from '../device/device-status';
@@ -30,7 +30,7 @@ export interface BluetoothDependencies {
 }
 
 interface BluetoothController {
-  store: ReadonlyStore<WatchMonitorState>;
+  store: StoreApi<WatchMonitorState>;
   adapter: BluetoothAdapter;
   links: LinkTracker;
   scheduler: ConnectionScheduler;
@@ -47,6 +47,7 @@ export function createBluetoothController(
   const store = createStore<WatchMonitorState>(() => ({
     bluetoothStatus: 'unknown',
     linksByWatchId: {},
+    targetWatchIds: [],
     overLimitWatchIds: [],
   }));
   const onChange = reconcileState;

@@ -22,6 +22,7 @@ export interface WatchMonitorState {
   bluetoothStatus: BluetoothStatus;
   /** A watch without an entry is in the state of `INITIAL_WATCH_LINK`. */
   linksByWatchId: Record<string, WatchLink>;
+  targetWatchIds: string[];
   /** Targets that have no connection because of the app's or the device's connection limit. */
   overLimitWatchIds: string[];
 }
@@ -116,6 +117,7 @@ export function createWatchMonitor(dependencies: BluetoothDependencies): WatchMo
     pairing,
     setTargets: (targets) => {
       scheduler.setTargets(targets);
+      store.setState({ targetWatchIds: targets.targetWatchIds });
       if (scheduler.hasTargets()) adapter.activate();
       reconcileState();
     },

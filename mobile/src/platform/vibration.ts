@@ -1,5 +1,4 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { Dimensions } from 'react-native';
+import { Dimensions, Vibration } from 'react-native';
 
 const MIN_TABLET_WIDTH = 600;
 
@@ -7,5 +6,7 @@ const MIN_TABLET_WIDTH = 600;
 export function createVibrationPlayer(): (() => void) | null {
   const { width, height } = Dimensions.get('screen');
   if (Math.min(width, height) >= MIN_TABLET_WIDTH) return null;
-  return () => void notificationAsync(NotificationFeedbackType.Warning);
+
+  // Haptic feedback is too faint to feel in a pocket, and iOS turns it off in Low Power Mode.
+  return () => Vibration.vibrate();
 }

@@ -6,7 +6,7 @@ import type { ReadonlyStore } from '../device/readonly-store';
 import { type AccountServices, createAccountServices } from './account-services';
 import type { Services } from './services';
 
-interface AppState {
+interface AppControllerState {
   /** True once the stored auth session and preferences have been read. */
   isRestored: boolean;
   accountServices: AccountServices | null;
@@ -14,7 +14,7 @@ interface AppState {
 
 /** Ties the lifetime of `AccountServices` to the auth session. */
 export interface AppController {
-  store: ReadonlyStore<AppState>;
+  store: ReadonlyStore<AppControllerState>;
   services: Services;
   auth: AuthController;
   preferences: PreferencesController;
@@ -23,7 +23,10 @@ export interface AppController {
 }
 
 export function createAppController(services: Services): AppController {
-  const store = createStore<AppState>(() => ({ isRestored: false, accountServices: null }));
+  const store = createStore<AppControllerState>(() => ({
+    isRestored: false,
+    accountServices: null,
+  }));
   const auth = createAuthController(services);
   const preferences = createPreferencesController(services);
 

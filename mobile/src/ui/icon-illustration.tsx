@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Icon } from './icon';
 import { Pulse } from './pulse';
 import { usePalette } from './theme/use-palette';
-import { useIsShortWindow } from './use-window-size';
+import { useIsShortWindow } from './window-size-hooks';
 
 interface IconIllustrationProps {
   icon: LucideIcon;

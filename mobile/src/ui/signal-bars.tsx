@@ -4,6 +4,10 @@ import Svg, { Rect } from 'react-native-svg';
 
 const BAR_HEIGHTS = [5, 8, 12, 16];
 
+export function formatSignalLabel(barCount: number): string {
+  return `Signal ${barCount} of ${BAR_HEIGHTS.length} bars`;
+}
+
 interface SignalBarsProps {
   barCount: number;
   color: string;
@@ -12,7 +16,7 @@ interface SignalBarsProps {
 
 export function SignalBars({ barCount, color, width = 20 }: SignalBarsProps): ReactNode {
   return (
-    <View role="img" aria-label={`Signal ${barCount} of ${BAR_HEIGHTS.length} bars`}>
+    <View role="img" aria-label={formatSignalLabel(barCount)}>
       <Svg width={width} height={width * 0.8} viewBox="0 0 20 16">
         {BAR_HEIGHTS.map((height, index) => (
           <Rect

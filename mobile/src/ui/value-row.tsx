@@ -20,7 +20,7 @@ export function ValueRow({
 }: ValueRowProps): ReactNode {
   return (
     <View accessible>
-      <ListRow flexWrap="wrap" rowGap={0}>
+      <ListRow flexWrap="wrap" alignContent="center" rowGap={0}>
         {labelAccessory}
         <Text color="$muted" flexGrow={1}>
           {label}

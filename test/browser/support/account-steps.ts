@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getTextField } from './locators';
 
-export function generateEmail() {
+function generateEmail() {
   return `teacher-${randomUUID()}@school.example`;
 }
 

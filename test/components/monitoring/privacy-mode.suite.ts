@@ -34,9 +34,9 @@ function listBackgroundColors() {
 
 describe('privacy mode', () => {
   test.each([
-    ['calm', 'privateCalm'],
-    ['low', 'privateLow'],
-    ['high', 'privateHigh'],
+    ['calm', 'privacyCalm'],
+    ['low', 'privacyLow'],
+    ['high', 'privacyHigh'],
   ])('fills a %s card with %s', async (state, colorName) => {
     await renderPrivacyMode({ state });
 

@@ -76,6 +76,22 @@ describe('Watch details', () => {
     expect(getStudent('AB')).toHaveAccessibleName('AB, no watch');
   });
 
+  test('explains why an assigned watch may be unreachable', async () => {
+    await renderWatchDetails({ isInRange: false });
+
+    expect(screen.getByRole('status')).toHaveTextContent(
+      'It may be off, out of range or connected to another device.',
+    );
+  });
+
+  test('explains that an unassigned watch is not being connected', async () => {
+    await renderWatchDetails();
+
+    await pressButton('Unassign');
+
+    expect(screen.getByRole('status')).toHaveTextContent(/^A watch connects when you open/);
+  });
+
   test('does not pass the last reading to the next student', async () => {
     await renderWatchDetails();
     await pressButton('Unassign');

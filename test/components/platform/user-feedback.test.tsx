@@ -6,14 +6,12 @@ import { createVibrationPlayer } from '@classroom/mobile/src/platform/vibration'
 import { acquireWakeLock } from '@classroom/mobile/src/platform/wake-lock';
 import { toast } from 'burnt';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AccessibilityInfo, Alert, Dimensions, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, Dimensions, Linking, Platform, Vibration } from 'react-native';
 
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 jest.useFakeTimers();
 
@@ -103,10 +101,11 @@ describe('openSystemSettings', () => {
 describe('createVibrationPlayer', () => {
   test('vibrates a phone in landscape', () => {
     jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 844, height: 390 });
+    const vibrate = jest.spyOn(Vibration, 'vibrate');
 
     createVibrationPlayer()();
 
-    expect(notificationAsync).toHaveBeenCalledWith('warning');
+    expect(vibrate).toHaveBeenCalledTimes(1);
   });
 
   test('returns null on a tablet', () => {

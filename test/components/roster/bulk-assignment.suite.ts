@@ -117,8 +117,28 @@ describe('bulk assignment', () => {
     await renderBulkAssignment([null]);
 
     await pressControl('checkbox', 'AB');
+    await pressControl('checkbox', 'CD');
 
     expect(getButton(/^Hand out/)).toBeDisabled();
+  });
+
+  test("gives an absent student's watch to a student who had none", async () => {
+    await renderBulkAssignment([null]);
+    await pressControl('checkbox', 'AB');
+
+    await pressButton('Hand out 1 watch');
+    await advanceTime(CONNECTION_DELAY_MS);
+
+    expect(getStudent('CD')).toHaveAccessibleName('CD, waiting for data, connected');
+  });
+
+  test('renumbers no one when a sync deletes a student', async () => {
+    const device = await renderBulkAssignment();
+    await editOnOtherDevice(device, ({ deleteStudent }) => deleteStudent(device.ids.AB));
+
+    await triggerSync(device);
+
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/^CD.*Watch 2/);
   });
 
   test('says when no watch is available', async () => {

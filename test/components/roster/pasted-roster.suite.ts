@@ -39,6 +39,17 @@ describe('a pasted list', () => {
     expect(new Set(storedNames)).toEqual(new Set(['NQ']));
   });
 
+  test('keeps a name that was typed on the other tab', async () => {
+    await renderPastedList(CLASS_LIST);
+    await pressControl('tab', 'One by one');
+    await enterText('Initials or nickname', 'Zed');
+    await pressControl('tab', 'Paste a list');
+
+    await pressButton('Add 2 students');
+
+    expect(screen.getByLabelText('Initials or nickname')).toHaveDisplayValue('Zed');
+  });
+
   test('omits an unchecked row', async () => {
     await renderPastedList(CLASS_LIST);
 

@@ -5,7 +5,7 @@ import { BrandMark } from '../../ui/brand-mark';
 import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/heading';
 import { Text } from '../../ui/text';
-import { useIsShortWindow } from '../../ui/use-window-size';
+import { useIsShortWindow } from '../../ui/window-size-hooks';
 
 const MAX_FORM_WIDTH = 420;
 
@@ -21,20 +21,28 @@ export function AuthPage({
   hasNativeHeader = true,
   children,
 }: AuthPageProps): ReactNode {
-  const isTall = !useIsShortWindow();
+  const isTallWindow = !useIsShortWindow();
 
   return (
     <Screen hasNativeHeader={hasNativeHeader} maxWidth={MAX_FORM_WIDTH}>
       <YStack
         flexGrow={1}
         justifyContent="center"
-        gap={isTall ? 16 : 12}
+        gap={isTallWindow ? 16 : 12}
         paddingHorizontal={8}
-        paddingBottom={isTall && hasNativeHeader ? 96 : 0}
+        paddingBottom={isTallWindow && hasNativeHeader ? 96 : 0}
       >
-        <YStack alignItems="center" gap={isTall ? 12 : 4} marginBottom={isTall ? 16 : 0}>
-          <BrandMark width={isTall ? 224 : 112} />
-          <Heading variant={isTall ? 'largeTitle' : 'heading'} textAlign="center" marginTop={8}>
+        <YStack
+          alignItems="center"
+          gap={isTallWindow ? 12 : 4}
+          marginBottom={isTallWindow ? 16 : 0}
+        >
+          <BrandMark width={isTallWindow ? 224 : 112} />
+          <Heading
+            variant={isTallWindow ? 'largeTitle' : 'heading'}
+            textAlign="center"
+            marginTop={8}
+          >
             {title}
           </Heading>
           <Text color="$muted" textAlign="center">

@@ -14,7 +14,7 @@ import { ListGroup } from '../../ui/list-group';
 import { Screen } from '../../ui/screen';
 import { ModalHeader } from '../navigation/modal-header';
 import { useDiscardGuard } from '../navigation/use-discard-guard';
-import { ClassTileFace } from './class-tile-face';
+import { ClassTileContent } from './class-tile-content';
 import { ColorPicker } from './color-picker';
 import type { ClassCounts } from './use-class-counts';
 
@@ -63,7 +63,7 @@ export function ClassForm({
   return (
     <Screen>
       <ModalHeader closeLabel="Cancel" action={{ label: 'Save', onPress: handleSubmit }} />
-      <ClassTileFace {...counts} name={normalizeName(name) || 'New class'} color={color} />
+      <ClassTileContent {...counts} name={normalizeName(name) || 'New class'} color={color} />
       <form.Field name="name">
         {(field) => (
           <FormTextField

@@ -11,7 +11,7 @@ import { ListGroup } from '../../ui/list-group';
 import { SheetScreen } from '../../ui/sheet-screen';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { useRouteClass } from '../navigation/use-route-rows';
-import { ClassTileFace } from './class-tile-face';
+import { ClassTileContent } from './class-tile-content';
 import { useClassCounts } from './use-class-counts';
 import { useConfirmClassDeletion } from './use-confirm-class-deletion';
 
@@ -33,7 +33,7 @@ function ClassMenu({ classRow }: { classRow: Class }): ReactNode {
 
   return (
     <SheetScreen title="Class options" onDone={() => router.back()}>
-      <ClassTileFace {...counts} name={classRow.name} color={classRow.color} />
+      <ClassTileContent {...counts} name={classRow.name} color={classRow.color} />
       <ListGroup>
         <ActionRow
           icon={Pencil}

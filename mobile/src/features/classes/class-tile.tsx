@@ -4,18 +4,18 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useSessionTimes } from '../../services/use-session-times';
+import { useClassSessionTimes } from '../../services/use-class-session-times';
 import { formatCount } from '../../ui/format-count';
 import { ON_CLASS_COLOR } from '../../ui/theme/palettes';
 import { Touchable } from '../../ui/touchable';
-import { SessionTimer } from '../dashboard/session-timer';
-import { ClassTileFace } from './class-tile-face';
+import { ClassSessionTimer } from '../class-session/class-session-timer';
+import { ClassTileContent } from './class-tile-content';
 import { useClassCounts } from './use-class-counts';
 
 export function ClassTile({ classRow: { id, name, color } }: { classRow: Class }): ReactNode {
   const counts = useClassCounts(id);
-  const sessionTimes = useSessionTimes(id);
-  const isRunning = sessionTimes?.endedAtMs === null;
+  const classSessionTimes = useClassSessionTimes(id);
+  const isRunning = classSessionTimes?.endedAtMs === null;
   const label = `${name}, ${formatCount(counts.studentCount, 'student')}, ${counts.connectedCount} connected`;
   const handleOpenMenu = (): void => router.navigate(`/classes/${id}/menu`);
 
@@ -27,7 +27,7 @@ export function ClassTile({ classRow: { id, name, color } }: { classRow: Class }
         onLongPress={handleOpenMenu}
         style={{ flexGrow: 1 }}
       >
-        <ClassTileFace
+        <ClassTileContent
           {...counts}
           isStretched
           name={name}
@@ -35,7 +35,7 @@ export function ClassTile({ classRow: { id, name, color } }: { classRow: Class }
           subtitle={
             isRunning ? (
               <>
-                Session running · <SessionTimer sessionTimes={sessionTimes} />
+                Session running · <ClassSessionTimer classSessionTimes={classSessionTimes} />
               </>
             ) : null
           }

@@ -5,7 +5,7 @@ import { StateGlyph } from '../../ui/state-glyph';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme/use-palette';
 import type { CardContentProps } from './card-content-props';
-import { getDisplayState } from './card-status';
+import { getDisplayState } from '../watch-status/card-status';
 
 export function CardStateLabel({ cardData, layout, color }: CardContentProps): ReactNode {
   const { status, statusLabel } = cardData;

@@ -11,8 +11,8 @@ import {
 } from '../../services/account-context';
 import { Banner } from '../../ui/banner';
 import { formatApproximateDuration } from '../../ui/format-time';
-import { BluetoothBanner } from '../pairing/bluetooth-banner';
-import { useBluetoothProblem } from '../pairing/use-bluetooth-problem';
+import { BluetoothBanner } from '../watch-status/bluetooth-banner';
+import { useBluetoothProblem } from '../watch-status/use-bluetooth-problem';
 import { OfflineBanner } from '../sync/offline-banner';
 import { MissingWatchesBanner } from '../watches/missing-watches-banner';
 import { NoReadingsBanner } from './no-readings-banner';

@@ -12,7 +12,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Heading } from '../../ui/heading';
 import { CLASS_COLORS } from '../../ui/theme/palettes';
 import { useScreenPadding } from '../../ui/use-screen-padding';
-import { SessionControls } from './session-controls';
+import { ClassSessionControls } from '../class-session/class-session-controls';
 import { StateCounts } from './state-counts';
 
 const MIN_SINGLE_ROW_WIDTH = 1120;
@@ -46,7 +46,7 @@ export function DashboardHeader({
         </XStack>
         <StateCounts students={students} isLarge onRevealCard={onRevealCard} />
         <XStack alignItems="center" gap={8} marginLeft="auto">
-          <SessionControls classId={classRow.id} isLarge />
+          <ClassSessionControls classId={classRow.id} isLarge />
           <HeaderActions classId={classRow.id} />
         </XStack>
       </XStack>
@@ -85,7 +85,7 @@ export function DashboardHeader({
             borderRadius="$card"
             backgroundColor="$surface"
           >
-            <SessionControls classId={classRow.id} isLarge={false} />
+            <ClassSessionControls classId={classRow.id} isLarge={false} />
           </YStack>
         </YStack>
       ) : null}

@@ -7,7 +7,7 @@ import { useClassConnections } from '../../services/use-class-connections';
 import { useClassStudents } from '../../services/use-class-students';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/header-button';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { ScreenCaption } from '../../ui/screen-caption';
 import { useScreenPadding } from '../../ui/use-screen-padding';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { useRouteClass } from '../navigation/use-route-rows';
@@ -44,15 +44,7 @@ function Dashboard({ classRow }: { classRow: Class }): ReactNode {
     />
   );
   const notice = (
-    <Text
-      variant="caption"
-      color="$muted"
-      textAlign="center"
-      paddingHorizontal={24}
-      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-    >
-      {MEDICAL_NOTICE}
-    </Text>
+    <ScreenCaption maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>{MEDICAL_NOTICE}</ScreenCaption>
   );
 
   if (students.length === 0) {
@@ -73,7 +65,7 @@ function Dashboard({ classRow }: { classRow: Class }): ReactNode {
         students={students}
         banners={<DashboardBanners classId={classRow.id} students={students} />}
       />
-      <YStack>{notice}</YStack>
+      {notice}
     </YStack>
   );
 }

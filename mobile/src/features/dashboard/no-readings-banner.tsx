@@ -6,8 +6,8 @@ import { getWatchStatus } from '../../bluetooth/watch-link';
 import { useWatchMonitor } from '../../services/account-context';
 import { selectWatchLink } from '../../services/use-watch-link';
 import { Banner } from '../../ui/banner';
-import { useBluetoothProblem } from '../pairing/use-bluetooth-problem';
-import { getDisplayState } from './card-status';
+import { useBluetoothProblem } from '../watch-status/use-bluetooth-problem';
+import { getDisplayState } from '../watch-status/card-status';
 
 // Long enough for a scan, a connection and a first packet.
 const GRACE_PERIOD_MS = 10_000;

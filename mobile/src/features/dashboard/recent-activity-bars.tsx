@@ -35,8 +35,7 @@ export function RecentActivityBars({
   const states = useClassMonitor((state) => {
     const classSession = state.classSessionsByClassId[student.classId];
     const activity = classSession?.activityByStudentId[student.id];
-    const nowMs = classSession?.endedAtMs ?? Math.max(tickMs, activity?.lastReadingAtMs ?? 0);
-    return getRecentActivity(activity, nowMs);
+    return getRecentActivity(activity, classSession?.endedAtMs ?? tickMs);
   });
   const slotWidth = width / states.length;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;

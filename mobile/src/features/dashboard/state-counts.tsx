@@ -8,8 +8,12 @@ import { selectWatchLink } from '../../services/use-watch-link';
 import { TABULAR_FIGURES, Text } from '../../ui/text';
 import type { DisplayState } from '../../ui/theme/state-colors';
 import { Touchable } from '../../ui/touchable';
-import { getCardStatus, getDisplayState } from './card-status';
-import { DISPLAY_STATES, SHORT_STATE_LABELS, useStateAppearance } from './use-state-appearance';
+import { getCardStatus, getDisplayState } from '../watch-status/card-status';
+import {
+  DISPLAY_STATES,
+  SHORT_STATE_LABELS,
+  useStateAppearance,
+} from '../watch-status/use-state-appearance';
 
 interface StateCountsProps {
   students: Student[];
@@ -23,6 +27,8 @@ export function StateCounts({ students, isLarge, onRevealCard }: StateCountsProp
       getDisplayState(getCardStatus(watchId, selectWatchLink(state, watchId))),
     ),
   );
+  // Yoga widens the parent of a growing child, which would push the large header's controls out.
+  const pillStyle = { flexGrow: isLarge ? 0 : 1 };
 
   return (
     <XStack flexWrap="wrap" alignItems="center" columnGap={isLarge ? 10 : 6}>
@@ -36,12 +42,12 @@ export function StateCounts({ students, isLarge, onRevealCard }: StateCountsProp
             aria-label={label}
             accessibilityHint="Scrolls to the first of these students"
             onPress={() => onRevealCard(cardStates.indexOf('high'))}
-            style={{ flexGrow: 1 }}
+            style={pillStyle}
           >
             {pill}
           </Touchable>
         ) : (
-          <View key={state} accessible role="img" aria-label={label} style={{ flexGrow: 1 }}>
+          <View key={state} accessible role="img" aria-label={label} style={pillStyle}>
             {pill}
           </View>
         );

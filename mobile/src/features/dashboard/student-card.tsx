@@ -7,14 +7,14 @@ import { formatSpokenDuration } from '../../ui/format-time';
 import { Pulse } from '../../ui/pulse';
 import { usePalette } from '../../ui/theme/use-palette';
 import { Touchable } from '../../ui/touchable';
-import { CONNECTION_LABELS } from '../watches/connection-labels';
+import { CONNECTION_LABELS } from '../watch-status/connection-labels';
 import { CardFooter } from './card-footer';
 import { CardHeader } from './card-header';
 import { CardStateLabel } from './card-state-label';
-import { getDisplayState } from './card-status';
+import { getDisplayState } from '../watch-status/card-status';
 import type { GridLayout } from './compute-grid-layout';
 import { useCardData } from './use-card-data';
-import { useStateAppearance } from './use-state-appearance';
+import { useStateAppearance } from '../watch-status/use-state-appearance';
 
 export const HALO_WIDTH = 6;
 const COLOR_TRANSITION_MS = 250;

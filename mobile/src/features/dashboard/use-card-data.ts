@@ -4,10 +4,10 @@ import { getSignalBarCount } from '../../bluetooth/signal-bars';
 import type { ConnectionStatus } from '../../bluetooth/watch-link';
 import { useClassMonitor } from '../../services/account-context';
 import { useWatchLink } from '../../services/use-watch-link';
-import { CONNECTION_LABELS } from '../watches/connection-labels';
-import { type CardStatus, getCardStatus, getDisplayState } from './card-status';
-import { useAgeLabel } from './use-age-label';
-import { useStateAppearance } from './use-state-appearance';
+import { CONNECTION_LABELS } from '../watch-status/connection-labels';
+import { type CardStatus, getCardStatus, getDisplayState } from '../watch-status/card-status';
+import { useAgeLabel } from '../watch-status/use-age-label';
+import { useStateAppearance } from '../watch-status/use-state-appearance';
 
 export interface CardData {
   status: CardStatus;
@@ -29,7 +29,7 @@ export function useCardData({ id, classId, watchId }: Student): CardData {
   const isLive = getDisplayState(linkData.status) !== 'noData';
   const fidgetMs = useClassMonitor((state) => {
     const activity = state.classSessionsByClassId[classId]?.activityByStudentId[id];
-    if (activity) return activity.fidgetMs;
+    if (activity?.lastSegment) return activity.fidgetMs;
     return isLive && state.runningClassId === classId ? 0 : null;
   });
 

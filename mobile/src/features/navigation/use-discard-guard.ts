@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
 
 import { useServices } from '../../services/app-context';
+import { useRunOnce } from './use-run-once';
 
 interface DiscardGuard {
   /** Turns the prompt off and calls `finish`, which saves and navigates. Later calls do nothing. */
@@ -13,10 +13,10 @@ interface DiscardGuard {
 export function useDiscardGuard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean }): DiscardGuard {
   const { requestConfirmation } = useServices();
   const navigation = useNavigation();
-  const isFinishedRef = useRef(false);
+  const { runOnce, hasRun } = useRunOnce();
 
   async function confirmDiscard(): Promise<boolean> {
-    if (isFinishedRef.current) return true;
+    if (hasRun()) return true;
     return requestConfirmation({
       title: 'Discard changes?',
       message: 'What you entered here hasn’t been saved.',
@@ -32,11 +32,5 @@ export function useDiscardGuard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean 
     });
   });
 
-  function finishEditing(finish: () => void): void {
-    if (isFinishedRef.current) return;
-    isFinishedRef.current = true;
-    finish();
-  }
-
-  return { finishEditing };
+  return { finishEditing: runOnce };
 }

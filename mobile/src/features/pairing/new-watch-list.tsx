@@ -7,7 +7,7 @@ import type { DiscoveredWatch } from '../../bluetooth/watch-monitor';
 import { InlineMessage } from '../../ui/inline-message';
 import { ListGroup } from '../../ui/list-group';
 import { Section } from '../../ui/section';
-import { UNREACHABLE_WATCH_HINT } from '../watches/connection-labels';
+import { UNREACHABLE_WATCH_HINT } from '../watch-status/connection-labels';
 import { type PairingAttempt, usePairWatch } from './use-pair-watch';
 import { WatchRow } from './watch-row';
 

@@ -10,7 +10,7 @@ import { OfflineBanner } from '../sync/offline-banner';
 import { NewWatchList } from './new-watch-list';
 import { OwnedWatchList } from './owned-watch-list';
 import { PairingStatus } from './pairing-status';
-import { useBluetoothProblem } from './use-bluetooth-problem';
+import { useBluetoothProblem } from '../watch-status/use-bluetooth-problem';
 
 export function PairingScreen(): ReactNode {
   const { classId } = useLocalSearchParams<{ classId?: string }>();

@@ -13,7 +13,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { IconIllustration } from '../../ui/icon-illustration';
 import { Heading } from '../../ui/heading';
 import { Text } from '../../ui/text';
-import { PERMISSION_EXPLANATION, useBluetoothProblem } from './use-bluetooth-problem';
+import { PERMISSION_EXPLANATION, useBluetoothProblem } from '../watch-status/use-bluetooth-problem';
 
 interface PairingStatusProps {
   hasScanEnded: boolean;

@@ -9,14 +9,14 @@ export interface PairingAttempt {
   status: 'connecting' | 'failed' | 'limitExceeded';
 }
 
-interface WatchPairer {
+interface PairWatchResult {
   attempt: PairingAttempt | null;
   /** Resolves to the id of the account's watch, or to null if pairing did not succeed. */
   pairWatch: (deviceId: string) => Promise<string | null>;
 }
 
 /** Identifies a discovered watch and registers it to the account, one watch at a time. */
-export function usePairWatch(): WatchPairer {
+export function usePairWatch(): PairWatchResult {
   const { watchMonitor, rosterSync } = useAccountServices();
   const [attempt, setAttempt] = useState<PairingAttempt | null>(null);
 

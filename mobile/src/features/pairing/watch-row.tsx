@@ -6,12 +6,14 @@ import { XStack, YStack } from 'tamagui';
 import { Icon } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
-import { SignalBars } from '../../ui/signal-bars';
+import { formatSignalLabel, SignalBars } from '../../ui/signal-bars';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme/use-palette';
 import { Touchable } from '../../ui/touchable';
-import { useIsNarrowWindow } from '../../ui/use-window-size';
+import { useIsNarrowWindow } from '../../ui/window-size-hooks';
+
+const OWNED_LABEL = 'Already yours';
 
 interface WatchRowProps {
   title: string;
@@ -32,9 +34,11 @@ export function WatchRow({
 }: WatchRowProps): ReactNode {
   const palette = usePalette();
   const isNarrow = useIsNarrowWindow();
+  const spokenParts = [title, ...(isOwned ? [OWNED_LABEL] : []), subtitle];
+  if (signalBarCount > 0) spokenParts.push(formatSignalLabel(signalBarCount));
 
   return (
-    <Touchable aria-busy={isBusy} onPress={onPress}>
+    <Touchable aria-label={spokenParts.join(', ')} aria-busy={isBusy} onPress={onPress}>
       <ListRow minHeight={64}>
         {isNarrow ? null : <IconTile icon={WatchIcon} />}
         <YStack flex={1}>
@@ -48,7 +52,7 @@ export function WatchRow({
                 backgroundColor="$accentTint"
               >
                 <Text variant="caption" fontFamily="$semibold" color="$accent">
-                  Already yours
+                  {OWNED_LABEL}
                 </Text>
               </YStack>
             ) : null}

@@ -58,10 +58,20 @@ function AddStudents({ classId, capacity }: { classId: string; capacity: number 
   const { validNames } = pastedRoster;
   const countLabel = formatCount(validNames.length, 'student');
 
+  function addPastedStudents(): void {
+    createStudents(classId, validNames);
+    showToast({ kind: 'success', message: `Added ${countLabel}` });
+  }
+
   function handleAddPasted(): void {
+    if (form.hasUnsavedEdits) {
+      addPastedStudents();
+      pastedRoster.setText('');
+      setInputMode('single');
+      return;
+    }
     finishEditing(() => {
-      createStudents(classId, validNames);
-      showToast({ kind: 'success', message: `Added ${countLabel}` });
+      addPastedStudents();
       router.back();
     });
   }

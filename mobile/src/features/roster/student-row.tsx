@@ -14,7 +14,7 @@ import { Icon } from '../../ui/icon';
 import { RowSeparator } from '../../ui/list-group';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { CONNECTION_LABELS } from '../watches/connection-labels';
+import { CONNECTION_LABELS } from '../watch-status/connection-labels';
 import { formatWatchName } from '../watches/watch-labels';
 import { SwipeToDelete } from './swipe-to-delete';
 import { useStudentRowActions } from './use-student-row-actions';
@@ -80,6 +80,7 @@ export function StudentRow({ student, isFirst, isLast }: StudentRowProps): React
             {/* Screen readers reorder with the row's actions instead. */}
             <Touchable
               accessible={false}
+              importantForAccessibility="no"
               aria-label={`Reorder ${student.displayName}`}
               delayLongPress={DRAG_DELAY_MS}
               onLongPress={startDrag}

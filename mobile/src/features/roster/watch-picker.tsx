@@ -37,6 +37,7 @@ export function WatchPicker({ studentId, selectedWatchId, onSelect }: WatchPicke
   });
 
   async function handleSelect({ watch, otherStudent }: WatchOption): Promise<void> {
+    if (watch.id === selectedWatchId) return;
     if (otherStudent && !(await requestConfirmation(createWatchMoveConfirmation(otherStudent))))
       return;
     onSelect(watch.id);

@@ -6,8 +6,9 @@ import { XStack } from 'tamagui';
 import { ListGroup } from '../../ui/list-group';
 import { PageHeading } from '../../ui/page-heading';
 import { Screen } from '../../ui/screen';
+import { ScreenCaption } from '../../ui/screen-caption';
 import { Text } from '../../ui/text';
-import { DISPLAY_STATES, SHORT_STATE_LABELS } from '../dashboard/use-state-appearance';
+import { DISPLAY_STATES, SHORT_STATE_LABELS } from '../watch-status/use-state-appearance';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { ModalHeader } from '../navigation/modal-header';
 import { useRouteClass } from '../navigation/use-route-rows';
@@ -44,15 +45,9 @@ function ClassSummary({ classRow }: { classRow: Class }): ReactNode {
           <StudentSummaryRow key={studentSummary.student.id} summary={studentSummary} />
         ))}
       </ListGroup>
-      <Text
-        variant="caption"
-        color="$muted"
-        textAlign="center"
-        marginTop="auto"
-        paddingHorizontal={24}
-      >
+      <ScreenCaption>
         {'Kept until you start a new session or close the app.\nNever uploaded.'}
-      </Text>
+      </ScreenCaption>
     </Screen>
   );
 }

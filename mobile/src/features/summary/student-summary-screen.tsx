@@ -8,13 +8,14 @@ import { formatTimer } from '../../ui/format-time';
 import { ListGroup } from '../../ui/list-group';
 import { PageHeading } from '../../ui/page-heading';
 import { Screen } from '../../ui/screen';
+import { ScreenCaption } from '../../ui/screen-caption';
 import { TABULAR_FIGURES, Text } from '../../ui/text';
 import { ValueRow } from '../../ui/value-row';
 import {
   DISPLAY_STATES,
   SHORT_STATE_LABELS,
   useStateAppearance,
-} from '../dashboard/use-state-appearance';
+} from '../watch-status/use-state-appearance';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { ModalHeader } from '../navigation/modal-header';
 import { useRouteStudent } from '../navigation/use-route-rows';
@@ -62,15 +63,7 @@ function StudentSummaryPage({ student }: { student: Student }): ReactNode {
         <Timeline segments={summary.timeline} height={44} />
       </YStack>
       {summary.hasReadings ? <SummaryBreakdown summary={summary} /> : null}
-      <Text
-        variant="caption"
-        color="$muted"
-        textAlign="center"
-        marginTop="auto"
-        paddingHorizontal={24}
-      >
-        {MEDICAL_NOTICE}
-      </Text>
+      <ScreenCaption>{MEDICAL_NOTICE}</ScreenCaption>
     </Screen>
   );
 }

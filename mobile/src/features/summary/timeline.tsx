@@ -5,7 +5,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import type { TimelineSegment } from '../../activity/build-session-summary';
 import type { DisplayState } from '../../ui/theme/state-colors';
 import { usePalette } from '../../ui/theme/use-palette';
-import { useStateAppearance } from '../dashboard/use-state-appearance';
+import { useStateAppearance } from '../watch-status/use-state-appearance';
 import { buildTimelineBars, TIMELINE_COLUMN_COUNT, type TimelineBar } from './build-timeline-bars';
 
 // Height repeats what color says, for color-blind readers.

@@ -8,12 +8,11 @@ export function useSessionSummary(
   classId: string,
 ): (SessionSummary & { periodLabel: string }) | null {
   const students = useClassStudents(classId);
-  const classSession = useClassMonitor((state) =>
-    state.runningClassId === classId ? undefined : state.classSessionsByClassId[classId],
-  );
-  if (!classSession) return null;
+  const classSession = useClassMonitor((state) => state.classSessionsByClassId[classId]);
+  const endedAtMs = classSession?.endedAtMs ?? null;
+  if (!classSession || endedAtMs === null) return null;
 
-  const summary = buildSessionSummary(classSession, students);
+  const summary = buildSessionSummary({ ...classSession, endedAtMs }, students);
   const { startedAtEpochMs } = classSession;
   const timeRange = [startedAtEpochMs, startedAtEpochMs + summary.durationMs]
     .map(formatTimeOfDay)

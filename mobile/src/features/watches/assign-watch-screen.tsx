@@ -17,8 +17,8 @@ import { RowText } from '../../ui/row-text';
 import { Screen } from '../../ui/screen';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { ModalHeader } from '../navigation/modal-header';
-import { useDiscardGuard } from '../navigation/use-discard-guard';
 import { useRouteWatch } from '../navigation/use-route-rows';
+import { useRunOnce } from '../navigation/use-run-once';
 import { createWatchMoveConfirmation } from './create-watch-move-confirmation';
 import { DuplicateLabelNote } from './duplicate-label-note';
 import { StudentPicker } from './student-picker';
@@ -34,12 +34,12 @@ function WatchAssignment({ watch }: { watch: Watch }): ReactNode {
   const { requestConfirmation } = useServices();
   const { assignWatches } = useRosterCommands();
   const currentStudent = useRoster(({ snapshot }) => findStudentByWatchId(snapshot, watch.id));
-  const { finishEditing } = useDiscardGuard({ hasUnsavedEdits: false });
+  const { runOnce } = useRunOnce();
 
   async function handleSelect(student: Student): Promise<void> {
     const isMove = currentStudent && currentStudent.id !== student.id;
     if (isMove && !(await requestConfirmation(createWatchMoveConfirmation(currentStudent)))) return;
-    finishEditing(() => {
+    runOnce(() => {
       assignWatches([{ studentId: student.id, watchId: watch.id }]);
       router.back();
     });

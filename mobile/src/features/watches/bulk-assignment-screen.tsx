@@ -11,15 +11,16 @@ import { InlineMessage } from '../../ui/inline-message';
 import { ListGroup } from '../../ui/list-group';
 import { PageHeading } from '../../ui/page-heading';
 import { Screen } from '../../ui/screen';
-import { useConfirmSessionEnd } from '../dashboard/use-confirm-session-end';
+import { useConfirmClassSessionEnd } from '../class-session/use-confirm-class-session-end';
 import { MissingRowScreen } from '../navigation/missing-row-screen';
 import { ModalHeader } from '../navigation/modal-header';
 import { NoticeScreen } from '../navigation/notice-screen';
-import { useDiscardGuard } from '../navigation/use-discard-guard';
 import { useRouteClass } from '../navigation/use-route-rows';
+import { useRunOnce } from '../navigation/use-run-once';
 import { OfflineBanner } from '../sync/offline-banner';
 import { ProposalRow } from './proposal-row';
 import { proposeWatchAssignments } from './propose-watch-assignments';
+import { reviseAssignmentPlan } from './revise-assignment-plan';
 
 export function BulkAssignmentScreen(): ReactNode {
   const classRow = useRouteClass();
@@ -31,23 +32,36 @@ function BulkAssignment({ classRow }: { classRow: Class }): ReactNode {
   const { classMonitor, rosterSync } = useAccountServices();
   // Deferred, so that the confirmed proposals stay visible while the screen closes.
   const snapshot = useDeferredValue(useSnapshot());
-  const { proposals, studentsWithoutWatch } = proposeWatchAssignments(snapshot, classRow.id);
+  const [initialPlan] = useState(() => proposeWatchAssignments(snapshot, classRow.id));
+  const [excludedStudentIds, setExcludedStudentIds] = useState<string[]>([]);
+  const { proposals, studentsWithoutWatch } = reviseAssignmentPlan(
+    initialPlan,
+    snapshot,
+    excludedStudentIds,
+  );
   const runningClassId = useClassMonitor((state) => state.runningClassId);
-  const confirmSessionEnd = useConfirmSessionEnd();
-  const { finishEditing } = useDiscardGuard({ hasUnsavedEdits: false });
-  const [isExcludedByStudentId, setIsExcludedByStudentId] = useState<Record<string, boolean>>({});
-  const includedProposals = proposals.filter(({ student }) => !isExcludedByStudentId[student.id]);
+  const confirmClassSessionEnd = useConfirmClassSessionEnd();
+  const { runOnce } = useRunOnce();
+  const includedProposals = proposals.filter(
+    ({ student }) => !excludedStudentIds.includes(student.id),
+  );
   const countLabel = formatCount(includedProposals.length, 'watch');
+
+  function handleToggle(studentId: string): void {
+    setExcludedStudentIds((ids) =>
+      ids.includes(studentId) ? ids.filter((id) => id !== studentId) : [...ids, studentId],
+    );
+  }
 
   async function handleConfirm(): Promise<void> {
     const isRunningClassAffected = includedProposals.some(
       ({ previousStudent }) => previousStudent?.classId === runningClassId,
     );
     if (isRunningClassAffected) {
-      if (!(await confirmSessionEnd('It is using watches that you are handing out.'))) return;
+      if (!(await confirmClassSessionEnd('It is using watches that you are handing out.'))) return;
       classMonitor.endClassSession();
     }
-    finishEditing(() => {
+    runOnce(() => {
       rosterSync.commands.assignWatches(
         includedProposals.map(({ student, watch }) => ({
           studentId: student.id,
@@ -91,19 +105,14 @@ function BulkAssignment({ classRow }: { classRow: Class }): ReactNode {
       <PageHeading title={classRow.name} subtitle="Uncheck anyone who is away today." />
       <OfflineBanner />
       <ListGroup>
-        {proposals.map((proposal) => {
-          const { id } = proposal.student;
-          return (
-            <ProposalRow
-              key={id}
-              proposal={proposal}
-              isIncluded={!isExcludedByStudentId[id]}
-              onToggle={() =>
-                setIsExcludedByStudentId((current) => ({ ...current, [id]: !current[id] }))
-              }
-            />
-          );
-        })}
+        {proposals.map((proposal) => (
+          <ProposalRow
+            key={proposal.student.id}
+            proposal={proposal}
+            isIncluded={includedProposals.includes(proposal)}
+            onToggle={() => handleToggle(proposal.student.id)}
+          />
+        ))}
       </ListGroup>
       {studentsWithoutWatch.length > 0 ? (
         <InlineMessage

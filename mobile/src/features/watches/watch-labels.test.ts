@@ -65,6 +65,7 @@ describe('isDuplicateWatchLabel', () => {
     ["matches another watch's label", { id: 'watch1', label: 'Watch 1' }, true],
     ['ignores letter case', { id: 'watch1', label: 'WATCH 1' }, true],
     ['ignores extra spaces', { id: 'watch1', label: ' Watch  1 ' }, true],
+    ['matches the bare number', { id: 'watch1', label: '1' }, true],
     ["skips the watch's own label", { id: 'watch0', label: 'Watch 1' }, false],
     ['accepts an unused label', { id: 'watch1', label: 'Watch 2' }, false],
     ['accepts a second unlabeled watch', { id: 'watch0', label: null }, false],

@@ -1,5 +1,5 @@
 import { MAX_WATCH_LABEL_LENGTH } from '@classroom/domain/limits';
-import { areNamesEqual } from '@classroom/domain/names';
+import { normalizeName } from '@classroom/domain/names';
 import type { Watch } from '@classroom/domain/snapshot';
 
 /** Returns "Watch N" with the lowest N that no watch in `watches` has. */
@@ -24,20 +24,21 @@ export function sortWatches(watches: Watch[]): Watch[] {
   );
 }
 
-/** Returns whether a watch other than `id` has `label`, regardless of letter case. */
+/** Returns whether a watch other than `id` has `label`, in any spelling of its number. */
 export function isDuplicateWatchLabel(
   watches: Watch[],
   { id, label }: { id: string | undefined; label: string | null },
 ): boolean {
   if (label === null) return false;
   return watches.some(
-    (other) => other.id !== id && other.label !== null && areNamesEqual(other.label, label),
+    (other) =>
+      other.id !== id && other.label !== null && getLabelKey(other.label) === getLabelKey(label),
   );
 }
 
 /** Returns a key that orders numbers by value and is equal for "Watch 3", "watch #03" and "3". */
 function getLabelKey(label: string): string {
-  return label
+  return normalizeName(label)
     .toLowerCase()
     .replace(/^(?:watch)? ?#?(?=\d)/, '')
     .replace(/\d+/g, (digits) => digits.padStart(MAX_WATCH_LABEL_LENGTH, '0'));

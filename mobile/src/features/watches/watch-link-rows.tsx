@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { getSignalBarCount } from '../../bluetooth/signal-bars';
+import type { WatchMonitorState } from '../../bluetooth/watch-monitor';
 import { useWatchMonitor } from '../../services/account-context';
 import { useWatchLink } from '../../services/use-watch-link';
 import { ConnectionDot } from '../../ui/connection-dot';
@@ -9,12 +11,17 @@ import { ListGroup } from '../../ui/list-group';
 import { SignalBars } from '../../ui/signal-bars';
 import { usePalette } from '../../ui/theme/use-palette';
 import { ValueRow } from '../../ui/value-row';
-import { useAgeLabel } from '../dashboard/use-age-label';
-import { useBluetoothProblem } from '../pairing/use-bluetooth-problem';
-import { CONNECTION_LABELS, UNREACHABLE_WATCH_HINT } from './connection-labels';
+import { useAgeLabel } from '../watch-status/use-age-label';
+import { useBluetoothProblem } from '../watch-status/use-bluetooth-problem';
+import { CONNECTION_LABELS, UNREACHABLE_WATCH_HINT } from '../watch-status/connection-labels';
 
-const OVER_LIMIT_HINT =
-  'This device can’t connect more watches at once. Reconnect gives this watch the last one’s connection.';
+function selectConnectionHint(state: WatchMonitorState, watchId: string): string {
+  if (state.overLimitWatchIds.includes(watchId)) {
+    return 'This device can’t connect more watches at once. Reconnect gives this watch the last one’s connection.';
+  }
+  if (state.targetWatchIds.includes(watchId)) return UNREACHABLE_WATCH_HINT;
+  return 'A watch connects when you open its student’s class. Reconnect tries it now.';
+}
 
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -24,7 +31,7 @@ export function WatchLinkRows({ watchId }: { watchId: string }): ReactNode {
   const palette = usePalette();
   const { connection, rssi, lastSeenAtMs, firmware } = useWatchLink(watchId, (link) => link);
   const lastSeenAge = useAgeLabel(lastSeenAtMs);
-  const isOverLimit = useWatchMonitor((state) => state.overLimitWatchIds.includes(watchId));
+  const hint = useWatchMonitor((state) => selectConnectionHint(state, watchId));
   const bluetoothProblem = useBluetoothProblem();
   const isUnreachable = connection === 'lost' || connection === 'disconnected';
 
@@ -34,7 +41,11 @@ export function WatchLinkRows({ watchId }: { watchId: string }): ReactNode {
         <ValueRow
           label="Status"
           value={CONNECTION_LABELS[connection]}
-          valueAccessory={<ConnectionDot isConnected={connection === 'connected'} />}
+          valueAccessory={
+            <View aria-hidden>
+              <ConnectionDot isConnected={connection === 'connected'} />
+            </View>
+          }
         />
         {rssi === null ? (
           <ValueRow label="Signal" value="Unknown" />
@@ -48,12 +59,7 @@ export function WatchLinkRows({ watchId }: { watchId: string }): ReactNode {
         <ValueRow label="Last seen" value={capitalizeText(lastSeenAge ?? 'not yet')} />
         {firmware ? <ValueRow label="Firmware" value={firmware} /> : null}
       </ListGroup>
-      {isUnreachable && !bluetoothProblem ? (
-        <InlineMessage
-          kind="note"
-          message={isOverLimit ? OVER_LIMIT_HINT : UNREACHABLE_WATCH_HINT}
-        />
-      ) : null}
+      {isUnreachable && !bluetoothProblem ? <InlineMessage kind="note" message={hint} /> : null}
     </>
   );
 }

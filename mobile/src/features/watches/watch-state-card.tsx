@@ -6,8 +6,8 @@ import { useWatchLink } from '../../services/use-watch-link';
 import { StateGlyph } from '../../ui/state-glyph';
 import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme/use-palette';
-import { getDisplayState } from '../dashboard/card-status';
-import { SHORT_STATE_LABELS, useStateAppearance } from '../dashboard/use-state-appearance';
+import { getDisplayState } from '../watch-status/card-status';
+import { SHORT_STATE_LABELS, useStateAppearance } from '../watch-status/use-state-appearance';
 
 export function WatchStateCard({ watchId, title }: { watchId: string; title: string }): ReactNode {
   const palette = usePalette();

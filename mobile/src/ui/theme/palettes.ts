@@ -23,12 +23,12 @@ const lightPalette = {
   onHigh: '#FFFFFF',
   noData: '#EEECE7',
   onNoData: '#555C68',
-  privateCalm: '#DCE1EA',
-  onPrivateCalm: '#273142',
-  privateLow: '#AAB5C8',
-  onPrivateLow: '#1A2230',
-  privateHigh: '#4B5A75',
-  onPrivateHigh: '#FFFFFF',
+  privacyCalm: '#DCE1EA',
+  onPrivacyCalm: '#273142',
+  privacyLow: '#AAB5C8',
+  onPrivacyLow: '#1A2230',
+  privacyHigh: '#4B5A75',
+  onPrivacyHigh: '#FFFFFF',
 };
 
 export type Palette = typeof lightPalette;
@@ -57,12 +57,12 @@ const darkPalette: Palette = {
   onHigh: '#330704',
   noData: '#191D24',
   onNoData: '#A2AAB8',
-  privateCalm: '#2A3241',
-  onPrivateCalm: '#D9DFEA',
-  privateLow: '#505E78',
-  onPrivateLow: '#F4F6FA',
-  privateHigh: '#AEBAD0',
-  onPrivateHigh: '#141A25',
+  privacyCalm: '#2A3241',
+  onPrivacyCalm: '#D9DFEA',
+  privacyLow: '#505E78',
+  onPrivacyLow: '#F4F6FA',
+  privacyHigh: '#AEBAD0',
+  onPrivacyHigh: '#141A25',
 };
 
 export const PALETTES = { light: lightPalette, dark: darkPalette };

@@ -19,8 +19,8 @@ export const STATE_COLORS: Record<DisplayState, StateColors> = {
 };
 
 export const PRIVACY_STATE_COLORS: Record<DisplayState, StateColors> = {
-  calm: { fill: 'privateCalm', text: 'onPrivateCalm', mark: 'privateLow' },
-  low: { fill: 'privateLow', text: 'onPrivateLow', mark: 'border' },
-  high: { fill: 'privateHigh', text: 'onPrivateHigh', mark: 'privateHigh' },
+  calm: { fill: 'privacyCalm', text: 'onPrivacyCalm', mark: 'privacyLow' },
+  low: { fill: 'privacyLow', text: 'onPrivacyLow', mark: 'border' },
+  high: { fill: 'privacyHigh', text: 'onPrivacyHigh', mark: 'privacyHigh' },
   noData: STATE_COLORS.noData,
 };

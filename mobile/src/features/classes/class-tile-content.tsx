@@ -9,12 +9,12 @@ import { formatCount } from '../../ui/format-count';
 import { StateGlyph } from '../../ui/state-glyph';
 import { TABULAR_FIGURES, Text } from '../../ui/text';
 import { CLASS_COLORS, ON_CLASS_COLOR } from '../../ui/theme/palettes';
-import { useIsNarrowWindow } from '../../ui/use-window-size';
+import { useIsNarrowWindow } from '../../ui/window-size-hooks';
 import type { ClassCounts } from './use-class-counts';
 
 const MAX_LARGE_NAME_LENGTH = 16;
 
-interface ClassTileFaceProps extends ClassCounts {
+interface ClassTileContentProps extends ClassCounts {
   name: string;
   color: ClassColor;
   subtitle?: ReactNode;
@@ -23,14 +23,14 @@ interface ClassTileFaceProps extends ClassCounts {
 }
 
 /** What a class tile shows, on Home, in its menu and as the Class editor's preview. */
-export function ClassTileFace({
+export function ClassTileContent({
   name,
   color,
   subtitle,
   studentCount,
   connectedCount,
   isStretched = false,
-}: ClassTileFaceProps): ReactNode {
+}: ClassTileContentProps): ReactNode {
   return (
     <YStack
       flexGrow={isStretched ? 1 : 0}

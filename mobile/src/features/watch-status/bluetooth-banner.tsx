@@ -14,9 +14,9 @@ export function BluetoothBanner(): ReactNode {
   if (!problem) return null;
 
   // On a second Android device the permission was never requested, so a prompt comes first.
-  async function handleFix(page: SystemSettingsPage): Promise<void> {
-    const isFixed = isDenied && (await watchMonitor.requestPermission());
-    if (!isFixed) openSystemSettings(page);
+  async function enableBluetooth(page: SystemSettingsPage): Promise<void> {
+    const isGranted = isDenied && (await watchMonitor.requestPermission());
+    if (!isGranted) openSystemSettings(page);
   }
 
   const { icon, bannerMessage, settingsPage } = problem;
@@ -26,7 +26,9 @@ export function BluetoothBanner(): ReactNode {
       kind="warning"
       icon={icon}
       message={bannerMessage}
-      action={settingsPage ? { label, onPress: () => void handleFix(settingsPage) } : undefined}
+      action={
+        settingsPage ? { label, onPress: () => void enableBluetooth(settingsPage) } : undefined
+      }
     />
   );
 }

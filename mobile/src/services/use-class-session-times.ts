@@ -1,10 +1,13 @@
 import type { ClassSession } from '../activity/class-session';
 import { useClassMonitor } from './account-context';
 
-export type SessionTimes = Pick<ClassSession, 'startedAtMs' | 'startedAtEpochMs' | 'endedAtMs'>;
+export type ClassSessionTimes = Pick<
+  ClassSession,
+  'startedAtMs' | 'startedAtEpochMs' | 'endedAtMs'
+>;
 
 /** Returns the times of the running or last class session of `classId`. Readings do not re-render. */
-export function useSessionTimes(classId: string): SessionTimes | null {
+export function useClassSessionTimes(classId: string): ClassSessionTimes | null {
   return useClassMonitor((state) => {
     const classSession = state.classSessionsByClassId[classId];
     if (!classSession) return null;

@@ -4,7 +4,7 @@ import { useClassMonitor, useRoster } from '../../services/account-context';
 import { useServices } from '../../services/app-context';
 
 /** Returns a function that asks whether to end the running class session for `reason`. */
-export function useConfirmSessionEnd(): (reason: string) => Promise<boolean> {
+export function useConfirmClassSessionEnd(): (reason: string) => Promise<boolean> {
   const { requestConfirmation } = useServices();
   const runningClassId = useClassMonitor((state) => state.runningClassId);
   const runningClass = useRoster(({ snapshot }) =>

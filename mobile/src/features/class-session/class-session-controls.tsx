@@ -7,38 +7,41 @@ import { View } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { useAccountServices } from '../../services/account-context';
-import { type SessionTimes, useSessionTimes } from '../../services/use-session-times';
+import {
+  type ClassSessionTimes,
+  useClassSessionTimes,
+} from '../../services/use-class-session-times';
 import { Button } from '../../ui/button';
 import { formatTimeOfDay } from '../../ui/format-time';
 import { Icon } from '../../ui/icon';
 import { TABULAR_FIGURES, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useIsNarrowWindow } from '../../ui/use-window-size';
-import { SessionTimer } from './session-timer';
-import { useConfirmSessionEnd } from './use-confirm-session-end';
+import { useIsNarrowWindow } from '../../ui/window-size-hooks';
+import { ClassSessionTimer } from './class-session-timer';
+import { useConfirmClassSessionEnd } from './use-confirm-class-session-end';
 
 // Start and End share one position, so a double tap would otherwise press both.
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-interface SessionControlsProps {
+interface ClassSessionControlsProps {
   classId: string;
   isLarge: boolean;
 }
 
-export function SessionControls({ classId, isLarge }: SessionControlsProps): ReactNode {
+export function ClassSessionControls({ classId, isLarge }: ClassSessionControlsProps): ReactNode {
   const { classMonitor, clock } = useAccountServices();
-  const sessionTimes = useSessionTimes(classId);
-  const confirmSessionEnd = useConfirmSessionEnd();
-  const endedAtMs = sessionTimes?.endedAtMs;
+  const classSessionTimes = useClassSessionTimes(classId);
+  const confirmClassSessionEnd = useConfirmClassSessionEnd();
+  const endedAtMs = classSessionTimes?.endedAtMs;
 
   function isDoubleTap(): boolean {
-    const lastTapAtMs = endedAtMs ?? sessionTimes?.startedAtMs ?? -Infinity;
+    const lastTapAtMs = endedAtMs ?? classSessionTimes?.startedAtMs ?? -Infinity;
     return clock.getNowMs() - lastTapAtMs < DOUBLE_TAP_INTERVAL_MS;
   }
 
   async function handleStart(): Promise<void> {
     if (isDoubleTap()) return;
-    if (await confirmSessionEnd('Only one session runs at a time.')) {
+    if (await confirmClassSessionEnd('Only one session runs at a time.')) {
       classMonitor.startClassSession(classId);
     }
   }
@@ -56,7 +59,11 @@ export function SessionControls({ classId, isLarge }: SessionControlsProps): Rea
       justifyContent="space-between"
       columnGap={isLarge ? 16 : 8}
     >
-      <SessionStatus classId={classId} sessionTimes={sessionTimes} isLarge={isLarge} />
+      <ClassSessionStatus
+        classId={classId}
+        classSessionTimes={classSessionTimes}
+        isLarge={isLarge}
+      />
       {endedAtMs === null ? (
         <Button
           label="End session"
@@ -77,11 +84,11 @@ export function SessionControls({ classId, isLarge }: SessionControlsProps): Rea
   );
 }
 
-function SessionStatus({
+function ClassSessionStatus({
   classId,
-  sessionTimes,
+  classSessionTimes,
   isLarge,
-}: SessionControlsProps & { sessionTimes: SessionTimes | null }): ReactNode {
+}: ClassSessionControlsProps & { classSessionTimes: ClassSessionTimes | null }): ReactNode {
   const isNarrow = useIsNarrowWindow();
   const layout = isNarrow
     ? undefined
@@ -89,14 +96,14 @@ function SessionStatus({
   const timer = (
     <Text
       variant={isLarge ? 'largeTitle' : 'heading'}
-      color={sessionTimes ? '$text' : '$muted'}
+      color={classSessionTimes ? '$text' : '$muted'}
       style={TABULAR_FIGURES}
     >
-      {sessionTimes ? <SessionTimer sessionTimes={sessionTimes} /> : '00:00'}
+      {classSessionTimes ? <ClassSessionTimer classSessionTimes={classSessionTimes} /> : '00:00'}
     </Text>
   );
 
-  if (sessionTimes && sessionTimes.endedAtMs !== null) {
+  if (classSessionTimes && classSessionTimes.endedAtMs !== null) {
     return (
       <Touchable
         aria-label="Session summary"
@@ -118,7 +125,9 @@ function SessionStatus({
     <View accessible role="timer" style={layout}>
       {timer}
       <Text variant="footnote" color="$muted">
-        {sessionTimes ? `since ${formatTimeOfDay(sessionTimes.startedAtEpochMs)}` : 'Not started'}
+        {classSessionTimes
+          ? `since ${formatTimeOfDay(classSessionTimes.startedAtEpochMs)}`
+          : 'Not started'}
       </Text>
     </View>
   );
