@@ -17,7 +17,7 @@ interface SignalBarsProps {
 export function SignalBars({ barCount, color, width = 20 }: SignalBarsProps): ReactNode {
   return (
     <View role="img" aria-label={formatSignalLabel(barCount)}>
-      <Svg width={width} height={width * 0.8} viewBox="0 0 20 16">
+      <Svg width={width} height={width * 0.8} viewBox="0 0 20 16" fill={color}>
         {BAR_HEIGHTS.map((height, index) => (
           <Rect
             key={height}
@@ -26,7 +26,6 @@ export function SignalBars({ barCount, color, width = 20 }: SignalBarsProps): Re
             width={3.8}
             height={height}
             rx={1.9}
-            fill={color}
             opacity={index < barCount ? 1 : 0.28}
           />
         ))}

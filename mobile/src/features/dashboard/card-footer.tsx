@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { View } from 'react-native';
 
 import { formatTimer } from '../../ui/format-time';
-import { TABULAR_FIGURES, Text } from '../../ui/text';
+import { TABULAR_FIGURES } from '../../ui/text';
 import type { CardContentProps } from './card-content-props';
+import { CardText, LINE_HEIGHT_RATIO } from './card-text';
 import { RecentActivityBars } from './recent-activity-bars';
 
 const BARS_WIDTH_RATIO = 0.46;
@@ -12,29 +13,22 @@ const MAX_BARS_WIDTH = 120;
 export function CardFooter({ student, cardData, layout, color }: CardContentProps): ReactNode {
   const { fidgetMs } = cardData;
   const { timeFontSize, labelFontSize, padding } = layout.metrics;
-  const lineHeight = Math.round(timeFontSize * 1.25);
   const barsWidth = Math.min((layout.cardWidth - 2 * padding) * BARS_WIDTH_RATIO, MAX_BARS_WIDTH);
 
   if (fidgetMs === null && student.watchId === null) {
+    const lineHeight = Math.round(timeFontSize * LINE_HEIGHT_RATIO);
     return (
-      <Text color={`$${color}`} fontSize={labelFontSize} lineHeight={lineHeight}>
+      <CardText color={color} fontSize={labelFontSize} weight="regular" style={{ lineHeight }}>
         Tap to assign
-      </Text>
+      </CardText>
     );
   }
 
   return (
-    <XStack alignItems="center" justifyContent="space-between">
-      <Text
-        variant="strong"
-        flexShrink={0}
-        color={`$${color}`}
-        fontSize={timeFontSize}
-        lineHeight={lineHeight}
-        style={TABULAR_FIGURES}
-      >
+    <View style={{ flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }}>
+      <CardText color={color} fontSize={timeFontSize} style={{ ...TABULAR_FIGURES, flexShrink: 0 }}>
         {fidgetMs === null ? '--:--' : formatTimer(fidgetMs)}
-      </Text>
+      </CardText>
       {fidgetMs === null ? null : (
         <RecentActivityBars
           student={student}
@@ -43,6 +37,6 @@ export function CardFooter({ student, cardData, layout, color }: CardContentProp
           height={timeFontSize}
         />
       )}
-    </XStack>
+    </View>
   );
 }

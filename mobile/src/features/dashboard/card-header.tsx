@@ -3,13 +3,13 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { View } from 'react-native';
 
 import { Icon } from '../../ui/icon';
 import { SignalBars } from '../../ui/signal-bars';
-import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme/use-palette';
 import type { CardContentProps } from './card-content-props';
+import { CardText, LINE_HEIGHT_RATIO } from './card-text';
 import type { GridLayout } from './compute-grid-layout';
 
 const CONNECTION_ICONS = {
@@ -19,7 +19,6 @@ const CONNECTION_ICONS = {
   lost: BluetoothOff,
 };
 const ICON_GAP = 4;
-const LINE_HEIGHT_RATIO = 1.15;
 const CHARACTER_WIDTH_RATIO = 0.62;
 
 /** Shrinks a long name towards one line, but not below the label's size; past that it wraps. */
@@ -40,20 +39,20 @@ export function CardHeader({ student, cardData, layout, color }: CardContentProp
   const rowHeight = Math.round(nameFontSize * LINE_HEIGHT_RATIO);
 
   return (
-    <XStack gap={ICON_GAP} minHeight={rowHeight}>
-      <Text
-        flex={1}
-        minWidth={0}
-        alignSelf="center"
-        color={`$${color}`}
-        fontFamily="$bold"
+    <View style={{ flexDirection: 'row', gap: ICON_GAP, minHeight: rowHeight }}>
+      <CardText
+        color={color}
         fontSize={fontSize}
-        lineHeight={Math.round(fontSize * LINE_HEIGHT_RATIO)}
+        weight="bold"
+        style={{ flex: 1, minWidth: 0, alignSelf: 'center' }}
       >
         {student.displayName}
-      </Text>
+      </CardText>
       {student.watchId === null ? null : (
-        <YStack height={Math.min(rowHeight, 2 * iconWidth)} justifyContent="center" aria-hidden>
+        <View
+          aria-hidden
+          style={{ height: Math.min(rowHeight, 2 * iconWidth), justifyContent: 'center' }}
+        >
           {cardData.signalBarCount > 0 ? (
             <SignalBars
               barCount={cardData.signalBarCount}
@@ -63,8 +62,8 @@ export function CardHeader({ student, cardData, layout, color }: CardContentProp
           ) : (
             <Icon icon={CONNECTION_ICONS[cardData.connection]} color={color} size={iconWidth} />
           )}
-        </YStack>
+        </View>
       )}
-    </XStack>
+    </View>
   );
 }

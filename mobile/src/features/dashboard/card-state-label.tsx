@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { View } from 'react-native';
 
 import { StateGlyph } from '../../ui/state-glyph';
-import { Text } from '../../ui/text';
 import { usePalette } from '../../ui/theme/use-palette';
 import type { CardContentProps } from './card-content-props';
+import { CardText } from './card-text';
 import { getDisplayState } from '../watch-status/card-status';
 
 export function CardStateLabel({ cardData, layout, color }: CardContentProps): ReactNode {
@@ -14,10 +14,10 @@ export function CardStateLabel({ cardData, layout, color }: CardContentProps): R
   const displayState = getDisplayState(status);
 
   return (
-    <XStack
-      flexDirection={isStacked ? 'column' : 'row'}
-      alignItems={isStacked ? 'flex-start' : 'center'}
-      gap={isStacked ? 4 : glyphWidth / 4}
+    <View
+      style={
+        isStacked ? { gap: 4 } : { flexDirection: 'row', alignItems: 'center', gap: glyphWidth / 4 }
+      }
     >
       {/* The longer no-data labels need a small card's whole width. */}
       {isStacked || displayState !== 'noData' ? (
@@ -27,14 +27,9 @@ export function CardStateLabel({ cardData, layout, color }: CardContentProps): R
           width={glyphWidth * layout.fontScale}
         />
       ) : null}
-      <Text
-        variant="label"
-        color={`$${color}`}
-        fontSize={labelFontSize}
-        lineHeight={Math.round(labelFontSize * 1.2)}
-      >
+      <CardText color={color} fontSize={labelFontSize}>
         {statusLabel}
-      </Text>
-    </XStack>
+      </CardText>
+    </View>
   );
 }

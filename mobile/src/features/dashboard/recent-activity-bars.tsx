@@ -37,26 +37,43 @@ export function RecentActivityBars({
     const activity = classSession?.activityByStudentId[student.id];
     return getRecentActivity(activity, classSession?.endedAtMs ?? tickMs);
   });
-  const slotWidth = width / states.length;
-  const barWidth = slotWidth * BAR_WIDTH_RATIO;
 
   return (
-    <Svg testID="recent-activity" width={width} height={height}>
-      {states.map((state, index) => {
-        const { heightRatio, opacity } = BAR_STYLES[state ?? 'noData'];
-        return (
-          <Rect
-            key={index}
-            x={(index + 1) * slotWidth - barWidth}
-            y={height * (1 - heightRatio)}
-            width={barWidth}
-            height={height * heightRatio}
-            rx={barWidth / 2}
-            fill={palette[color]}
-            opacity={opacity}
-          />
-        );
-      })}
+    <Svg testID="recent-activity" width={width} height={height} fill={palette[color]}>
+      {states.map((state, index) => (
+        <ActivityBar
+          key={index}
+          state={state ?? 'noData'}
+          index={index}
+          slotWidth={width / states.length}
+          maxHeight={height}
+        />
+      ))}
     </Svg>
+  );
+}
+
+interface ActivityBarProps {
+  state: keyof typeof BAR_STYLES;
+  index: number;
+  slotWidth: number;
+  maxHeight: number;
+}
+
+/** Inherits its fill, so that a card's new color re-renders no bar. */
+function ActivityBar({ state, index, slotWidth, maxHeight }: ActivityBarProps): ReactNode {
+  const { heightRatio, opacity } = BAR_STYLES[state];
+  const width = slotWidth * BAR_WIDTH_RATIO;
+  const height = maxHeight * heightRatio;
+
+  return (
+    <Rect
+      x={(index + 1) * slotWidth - width}
+      y={maxHeight - height}
+      width={width}
+      height={height}
+      rx={width / 2}
+      opacity={opacity}
+    />
   );
 }

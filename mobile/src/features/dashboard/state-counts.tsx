@@ -1,12 +1,13 @@
 import type { Student } from '@classroom/domain/snapshot';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { useWatchMonitor } from '../../services/account-context';
 import { selectWatchLink } from '../../services/use-watch-link';
-import { TABULAR_FIGURES, Text } from '../../ui/text';
+import { TABULAR_FIGURES } from '../../ui/text';
+import { RADII } from '../../ui/theme/metrics';
 import type { DisplayState } from '../../ui/theme/state-colors';
+import { usePalette } from '../../ui/theme/use-palette';
 import { Touchable } from '../../ui/touchable';
 import { getCardStatus, getDisplayState } from '../watch-status/card-status';
 import {
@@ -14,6 +15,7 @@ import {
   SHORT_STATE_LABELS,
   useStateAppearance,
 } from '../watch-status/use-state-appearance';
+import { CardText } from './card-text';
 
 interface StateCountsProps {
   students: Student[];
@@ -31,7 +33,14 @@ export function StateCounts({ students, isLarge, onRevealCard }: StateCountsProp
   const pillStyle = { flexGrow: isLarge ? 0 : 1 };
 
   return (
-    <XStack flexWrap="wrap" alignItems="center" columnGap={isLarge ? 10 : 6}>
+    <View
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: isLarge ? 10 : 6,
+      }}
+    >
       {DISPLAY_STATES.map((state) => {
         const count = cardStates.filter((cardState) => cardState === state).length;
         const label = `${count} ${SHORT_STATE_LABELS[state]}`;
@@ -52,7 +61,7 @@ export function StateCounts({ students, isLarge, onRevealCard }: StateCountsProp
           </View>
         );
       })}
-    </XStack>
+    </View>
   );
 }
 
@@ -63,33 +72,32 @@ interface CountPillProps {
 }
 
 function CountPill({ state, count, isLarge }: CountPillProps): ReactNode {
+  const palette = usePalette();
   const { fill, text } = useStateAppearance().stateColors[count === 0 ? 'noData' : state];
 
   return (
-    <XStack
-      alignItems="center"
-      justifyContent="center"
-      gap={isLarge ? 6 : 4}
-      minHeight={isLarge ? 44 : 36}
-      marginVertical={4}
-      paddingHorizontal={isLarge ? 16 : 6}
-      borderRadius="$tile"
-      borderWidth={1}
-      borderStyle="dashed"
-      borderColor={state === 'noData' && count > 0 ? '$border' : 'transparent'}
-      backgroundColor={`$${fill}`}
+    <View
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: isLarge ? 6 : 4,
+        minHeight: isLarge ? 44 : 36,
+        marginVertical: 4,
+        paddingHorizontal: isLarge ? 16 : 6,
+        borderRadius: RADII.tile,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: state === 'noData' && count > 0 ? palette.border : 'transparent',
+        backgroundColor: palette[fill],
+      }}
     >
-      <Text
-        variant={isLarge ? 'heading' : 'strong'}
-        fontFamily="$bold"
-        color={`$${text}`}
-        style={TABULAR_FIGURES}
-      >
+      <CardText color={text} fontSize={isLarge ? 22 : 17} weight="bold" style={TABULAR_FIGURES}>
         {count}
-      </Text>
-      <Text variant="label" fontSize={isLarge ? 16 : 13} color={`$${text}`}>
+      </CardText>
+      <CardText color={text} fontSize={isLarge ? 16 : 13}>
         {SHORT_STATE_LABELS[state]}
-      </Text>
-    </XStack>
+      </CardText>
+    </View>
   );
 }
