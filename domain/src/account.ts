@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
-import { controlCharacterCheck, countCodePoints } from './names';
+import { controlCharacterCheck, countCodePoints, rawLengthCheck } from './names';
 
 const emailSchema = z
   .string()
@@ -13,6 +13,7 @@ const emailSchema = z
 
 const passwordSchema = z
   .string()
+  .check(rawLengthCheck)
   .normalize('NFC')
   .min(1, { error: 'Enter your password.', abort: true })
   .check(controlCharacterCheck)

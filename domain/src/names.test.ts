@@ -52,6 +52,15 @@ test.each(LENGTH_LIMITS)('rejects a $field longer than $maxLength', ({ schema, m
 });
 
 test.each([
+  { rawLength: 2000, expectedMessage: undefined },
+  { rawLength: 2001, expectedMessage: 'This is far too long. Type it again.' },
+])('reports $expectedMessage for a name padded to $rawLength characters', (testCase) => {
+  const result = classNameSchema.safeParse('Room 4'.padEnd(testCase.rawLength));
+
+  expect(result.error?.issues[0]?.message).toBe(testCase.expectedMessage);
+});
+
+test.each([
   { name: ' ROOM  4', expected: true },
   { name: 'Room 40', expected: false },
 ])('compares "$name" with "Room 4" as $expected', ({ name, expected }) => {

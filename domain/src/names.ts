@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { MAX_CLASS_NAME_LENGTH, MAX_DISPLAY_NAME_LENGTH, MAX_WATCH_LABEL_LENGTH } from './limits';
+import {
+  MAX_CLASS_NAME_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_RAW_TEXT_LENGTH,
+  MAX_WATCH_LABEL_LENGTH,
+} from './limits';
 
 // Control characters, unpaired surrogates and bidirectional overrides.
 const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u202A-\u202E]/u;
@@ -20,6 +25,15 @@ export function areNamesEqual(firstName: string, secondName: string): boolean {
   return normalizeName(firstName).toLowerCase() === normalizeName(secondName).toLowerCase();
 }
 
+/**
+ * Must precede normalization, whose time is quadratic in the length of a run of combining marks.
+ * Without it, one request body could block the server's event loop for many seconds.
+ */
+export const rawLengthCheck = z.refine<string>((text) => text.length <= MAX_RAW_TEXT_LENGTH, {
+  error: 'This is far too long. Type it again.',
+  abort: true,
+});
+
 export const controlCharacterCheck = z.refine<string>(
   (text) => !FORBIDDEN_CHARACTER_PATTERN.test(text),
   {
@@ -31,6 +45,7 @@ export const controlCharacterCheck = z.refine<string>(
 function createNameSchema(maxLength: number, emptyMessage: string): z.ZodString {
   return z
     .string()
+    .check(rawLengthCheck)
     .overwrite(normalizeName)
     .check(controlCharacterCheck)
     .refine((name) => VISIBLE_CHARACTER_PATTERN.test(name), { error: emptyMessage, abort: true })

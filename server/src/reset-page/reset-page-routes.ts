@@ -1,4 +1,5 @@
 import { newPasswordSchema } from '@classroom/domain/account';
+import { rawLengthCheck } from '@classroom/domain/names';
 import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -15,7 +16,10 @@ import { renderErrorPage, renderExpiredLinkPage, renderSuccessPage } from './res
 const tokenSchema = z.looseObject({ token: z.string().catch('') });
 
 const passwordFormSchema = z
-  .object({ password: newPasswordSchema, confirmation: z.string().normalize('NFC') })
+  .object({
+    password: newPasswordSchema,
+    confirmation: z.string().check(rawLengthCheck).normalize('NFC'),
+  })
   .refine(({ password, confirmation }) => password === confirmation, {
     path: ['confirmation'],
     error: 'The two passwords don’t match.',
