@@ -10,7 +10,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 
 /** The UTF-16 length of a name or a password before normalization, which can shorten it. */
-export const MAX_RAW_TEXT_LENGTH = 2000;
+export const MAX_RAW_TEXT_LENGTH = 512;
 
 export const MAX_CLASSES_PER_ACCOUNT = 100;
 export const MAX_STUDENTS_PER_CLASS = 100;

@@ -52,8 +52,8 @@ test.each(LENGTH_LIMITS)('rejects a $field longer than $maxLength', ({ schema, m
 });
 
 test.each([
-  { rawLength: 2000, expectedMessage: undefined },
-  { rawLength: 2001, expectedMessage: 'This is far too long. Type it again.' },
+  { rawLength: 512, expectedMessage: undefined },
+  { rawLength: 513, expectedMessage: 'This is far too long. Type it again.' },
 ])('reports $expectedMessage for a name padded to $rawLength characters', (testCase) => {
   const result = classNameSchema.safeParse('Room 4'.padEnd(testCase.rawLength));
 
