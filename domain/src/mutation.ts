@@ -29,7 +29,7 @@ export const mutationMetadataSchema = z.strictObject({
   updatedAt: z.iso.datetime({ offset: true }),
 });
 
-function createBodySchema<Shape extends z.ZodRawShape>(
+function buildBodySchema<Shape extends z.ZodRawShape>(
   rowShape: Shape,
 ): z.ZodObject<typeof mutationMetadataSchema.shape & { rows: z.ZodArray<z.ZodObject<Shape>> }> {
   const rowsSchema = z.array(z.strictObject(rowShape)).min(1).max(MAX_STUDENTS_PER_ACCOUNT);
@@ -38,14 +38,14 @@ function createBodySchema<Shape extends z.ZodRawShape>(
 
 /** The request bodies of `POST /v1/{table}`. */
 export const createBodySchemas = {
-  classes: createBodySchema({ id: uuidSchema, name: classNameSchema, color: classColorSchema }),
-  students: createBodySchema({
+  classes: buildBodySchema({ id: uuidSchema, name: classNameSchema, color: classColorSchema }),
+  students: buildBodySchema({
     id: uuidSchema,
     classId: uuidSchema,
     displayName: displayNameSchema,
     sortIndex: sortIndexSchema,
   }),
-  watches: createBodySchema({
+  watches: buildBodySchema({
     id: uuidSchema,
     hardwareId: hardwareIdSchema,
     shortId: shortIdSchema,
@@ -55,18 +55,18 @@ export const createBodySchemas = {
 
 /** The request bodies of `PATCH /v1/{table}`: each row is its id plus the changed fields. */
 export const updateBodySchemas = {
-  classes: createBodySchema({
+  classes: buildBodySchema({
     id: uuidSchema,
     name: classNameSchema.optional(),
     color: classColorSchema.optional(),
   }),
-  students: createBodySchema({
+  students: buildBodySchema({
     id: uuidSchema,
     displayName: displayNameSchema.optional(),
     sortIndex: sortIndexSchema.optional(),
     watchId: uuidSchema.nullable().optional(),
   }),
-  watches: createBodySchema({ id: uuidSchema, label: watchLabelSchema.nullable().optional() }),
+  watches: buildBodySchema({ id: uuidSchema, label: watchLabelSchema.nullable().optional() }),
 };
 
 const createOperation = { operation: z.literal('create') };

@@ -108,7 +108,7 @@ describe('an expired token', () => {
     expect(listClassNames(await createDataStore(getToken()).listRows())).toEqual(['Art', 'Room 4']);
   });
 
-  test('keeps unsent edits away from another account', async () => {
+  test('does not replay unsent edits for another account', async () => {
     const { auth, getRosterSync } = await setUpExpiredToken();
 
     await auth.signUp(AIDE);

@@ -128,7 +128,7 @@ describe.each(TEST_BACKENDS)('DataStore of $backendName', ({ startBackend }) => 
     expect(getWatchIdsByStudentId(result)).toEqual({ [AB_ID]: OTHER_ID, [CD_ID]: WATCH_ID });
   });
 
-  test('remembers the deletion of a watch that is paired again', async () => {
+  test('ignores an assignment older than the deletion of a watch that is paired again', async () => {
     const result = await sendToSampleAccount(
       deleteRow('watches', WATCH_ID, 20),
       createWatch(WATCH_ID, 30),

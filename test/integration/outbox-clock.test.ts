@@ -48,7 +48,7 @@ test('keeps the clock offset across a restart', async () => {
   expect(phone.sendRequest).toHaveBeenLastCalledWith(matchUpdatedAt('2027-01-04T09:00:05.000Z'));
 });
 
-test('does not take a response delayed by app suspension for clock skew', async () => {
+test('keeps the clock offset when app suspension delays a response', async () => {
   const { phone, abId } = await setUpDevices();
   phone.delayResponses(HOUR_MS);
   void phone.refreshSnapshot();
@@ -68,6 +68,20 @@ test('keeps the order of edits when the clock is set back between them', async (
   phone.clock.skewMs = -HOUR_MS;
   phone.commands.renameStudent(abId, 'Abe');
   await advanceTime(1000);
+  await phone.connectNetwork();
+
+  expect(listDisplayNames(phone.getState())).toEqual(['Abe', 'CD']);
+});
+
+test('keeps the order of edits when the clock is set back during a restart', async () => {
+  const { phone, abId } = await setUpDevices();
+  phone.disconnectNetwork();
+  phone.commands.renameStudent(abId, 'Ari');
+
+  phone.clock.skewMs = -HOUR_MS;
+  phone.restartApp();
+  await advanceTime(1000);
+  phone.commands.renameStudent(abId, 'Abe');
   await phone.connectNetwork();
 
   expect(listDisplayNames(phone.getState())).toEqual(['Abe', 'CD']);

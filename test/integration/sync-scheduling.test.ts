@@ -18,6 +18,26 @@ test.each([
   },
 );
 
+test('lists at launch', async () => {
+  const { phone } = await setUpDevices();
+
+  phone.restartApp();
+  await flushPromises();
+
+  expect(phone.listSentOperations()).toEqual(['list']);
+});
+
+test('does not list on a refresh while the outbox has a mutation', async () => {
+  const { phone, abId } = await setUpDevices();
+  phone.failNextRequest({ kind: 'unavailable' });
+  phone.commands.renameStudent(abId, 'Ari');
+  await flushPromises();
+
+  await phone.refreshSnapshot();
+
+  expect(phone.listSentOperations()).toEqual(['update', 'update']);
+});
+
 test('does not poll in the background', async () => {
   const { phone } = await setUpDevices();
 

@@ -58,7 +58,7 @@ describe('sign-up', () => {
     ['Enter an email like name@school.org.', 'teacher', PASSWORD],
     ['Use at least 8 characters.', 'teacher@school.example', 'x'.repeat(7)],
     ['Use 128 characters or fewer.', 'teacher@school.example', 'x'.repeat(129)],
-  ])('words a refusal for inline display: %s', async (message, email, password) => {
+  ])('returns a message for inline display: %s', async (message, email, password) => {
     const response = await createApiClient(server.url).signUp(email, password);
 
     expect(response).toMatchObject({ status: 400, body: { message } });

@@ -101,6 +101,21 @@ describe('created row', () => {
   });
 });
 
+describe('updated row', () => {
+  test.each([
+    ['classes', { name: null }, 'rows/0/name: Invalid input: expected string'],
+    ['classes', { ownerId: null }, 'rows/0: Unrecognized key: "ownerId"'],
+    ['students', { watchId: '4' }, 'rows/0/watchId: Invalid UUID'],
+    ['students', { fidgetMs: 20_000 }, 'rows/0: Unrecognized key: "fidgetMs"'],
+    ['watches', { label: 'Watch\0' }, 'rows/0/label: This has a hidden control character'],
+    ['watches', { hardwareId: 'SN-2' }, 'rows/0: Unrecognized key: "hardwareId"'],
+  ] as const)('of %s with %j is refused', async (table, changes, messagePart) => {
+    const response = await account.updateRows(table, [{ id: account.rowIds[table], ...changes }]);
+
+    expect(response).toMatchObject(buildExpectedError(400, messagePart));
+  });
+});
+
 describe('updatedAt', () => {
   function createClassAt(updatedAt: string) {
     const metadata = { ...createMutationMetadata(), updatedAt };

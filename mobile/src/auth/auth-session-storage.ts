@@ -14,7 +14,7 @@ export interface AuthStorages {
   storage: KeyValueStorage;
 }
 
-/** Returns the stored auth session. One that only one of the two storages knows is removed. */
+/** Returns the stored auth session if both storages hold its account id. Otherwise removes it. */
 export async function loadAuthSession(storages: AuthStorages): Promise<AuthSession | null> {
   const [authSessionText, accountId] = await Promise.all([
     storages.tokenStorage.getItem(AUTH_SESSION_KEY),

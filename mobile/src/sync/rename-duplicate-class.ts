@@ -11,7 +11,7 @@ import { replayOutbox, type SyncDocument } from './sync-document';
 
 /**
  * If `response` rejects the first outbox entry as a class create with a duplicate name, and later
- * entries depend on that class, returns the document with that entry under a free name.
+ * entries depend on that class, returns the document with that entry under an unused name.
  */
 export function renameDuplicateClass(
   syncDocument: SyncDocument,
@@ -26,7 +26,7 @@ export function renameDuplicateClass(
   // After an earlier rename, `row.name` has a suffix and `rowNames` still has the typed name.
   const [typedName = row.name] = entry.rowNames;
   const classes = [...snapshot.classes, ...replayOutbox({ ...syncDocument, snapshot }).classes];
-  const name = findFreeName(classes, { id: row.id, name: typedName });
+  const name = findUnusedName(classes, { id: row.id, name: typedName });
 
   // A derived id keeps the create idempotent if the app exits before this entry is stored.
   const mutationId = createUuidV5('rename', entry.mutation.mutationId);
@@ -44,7 +44,7 @@ function dependsOnClass(mutation: Mutation, classId: string): boolean {
   return mutation.table === 'classes' && listRowIds(mutation).includes(classId);
 }
 
-function findFreeName(classes: Class[], { id, name }: Pick<Class, 'id' | 'name'>): string {
+function findUnusedName(classes: Class[], { id, name }: Pick<Class, 'id' | 'name'>): string {
   for (let suffixNumber = 2; ; suffixNumber += 1) {
     const suffix = ` (${suffixNumber})`;
     const codePoints = Array.from(name).slice(0, MAX_CLASS_NAME_LENGTH - suffix.length);

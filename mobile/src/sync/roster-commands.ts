@@ -56,9 +56,9 @@ export function createRosterCommands({
     },
 
     updateClass: (id, { name, color }) => {
-      const current = findClass(getSnapshot(), id);
-      const isNameChanged = name !== undefined && normalizeName(name) !== current?.name;
-      const isColorChanged = color !== undefined && color !== current?.color;
+      const currentClass = findClass(getSnapshot(), id);
+      const isNameChanged = name !== undefined && normalizeName(name) !== currentClass?.name;
+      const isColorChanged = color !== undefined && color !== currentClass?.color;
       const row = { id, ...(isNameChanged && { name }), ...(isColorChanged && { color }) };
       submitEdit({ operation: 'update', table: 'classes', rows: [row] });
     },

@@ -18,8 +18,8 @@ const headerSchema = z.object({
 });
 
 /**
- * Returns JSON Lines: a header, one line per outbox entry, then the snapshot. Corruption costs only
- * the lines that it touches, and truncation costs the snapshot first, which the server can resend.
+ * Returns JSON Lines: a header, one line per outbox entry, then the snapshot. A corrupt line leaves
+ * the others valid, and truncation removes the snapshot first, which the server can resend.
  */
 export function serializeSyncDocument({ snapshot, outbox, ...clock }: SyncDocument): string {
   const header = { formatVersion: FORMAT_VERSION, ...clock, entryCount: outbox.length };

@@ -76,8 +76,9 @@ export function createSyncDocumentStorage(
   }
 
   async function reconcileDocument(): Promise<void> {
-    if (readStatus !== 'succeeded')
+    if (readStatus !== 'succeeded') {
       await storage.getItem(key).then(mergeStoredText, handleReadFailure);
+    }
     writeDocument();
   }
 

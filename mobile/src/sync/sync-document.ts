@@ -71,7 +71,7 @@ export function applyResponse(
   };
 }
 
-/** Combines the `stored` document with the `current` one, which grew before `stored` was read. */
+/** Combines the `stored` document with the `current` one, modified before `stored` was read. */
 export function mergeSyncDocuments(stored: SyncDocument, current: SyncDocument): SyncDocument {
   const { snapshot, clockOffsetMs } = current.snapshot ? current : stored;
   return {

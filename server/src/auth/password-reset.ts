@@ -37,7 +37,7 @@ export function findAccountByResetToken(
 }
 
 /**
- * Sets the password of `account`, revokes its auth sessions and reset tokens, and lifts its rate
+ * Sets the password of `account`, revokes its auth sessions and reset tokens, and clears its rate
  * limits. Returns false and changes nothing if a concurrent reset has revoked `token`.
  */
 export async function resetPassword(

@@ -13,7 +13,7 @@ interface RowEdit {
   isAccepted: boolean;
 }
 
-/** Returns a description of each edit that vanished without a rejection or a later edit. */
+/** Returns a description of each edit that was lost without a rejection or a later edit. */
 export function findLostEdits(result: ScenarioResult): string[] {
   const edits = listEditsByTime(result);
   return [
@@ -63,7 +63,7 @@ function findMissingCreates({ serverLog }: ScenarioResult, edits: RowEdit[]) {
   });
 }
 
-// A row may vanish only through a delete of it or its class that is no older than its edits.
+// A row may be removed only by a delete of it or its class that is no older than its edits.
 function findUnjustifiedRemovals({ serverLog }: ScenarioResult, edits: RowEdit[]) {
   const rowsByLogIndex = serverLog.map(({ response }) => indexRowsById(response.snapshot));
   return rowsByLogIndex.flatMap((rows, logIndex) => {
@@ -73,7 +73,7 @@ function findUnjustifiedRemovals({ serverLog }: ScenarioResult, edits: RowEdit[]
         (edit) => edit.logIndex === logIndex && edit.operation === 'delete',
       );
       if (!deletion?.isAccepted || ![id, classId].includes(deletion.row.id)) {
-        return `row ${id} vanished without a delete`;
+        return `row ${id} was removed without a delete`;
       }
       return edits
         .filter(({ isAccepted, operation }) => isAccepted && operation !== 'delete')

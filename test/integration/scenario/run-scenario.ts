@@ -109,8 +109,9 @@ export async function runScenario(
   const devices = [0, 1, 2].map((deviceIndex) => createScenarioDevice(deviceIndex, options));
 
   try {
-    for (const step of [...SETUP_STEPS, ...steps])
+    for (const step of [...SETUP_STEPS, ...steps]) {
       await devices[step.deviceIndex]?.performStep(step);
+    }
     // The first round sends every outbox, and the second distributes the result.
     for (const device of [...devices, ...devices]) await device.syncDevice();
     const { snapshot: serverSnapshot } = await sendToServer(null);

@@ -49,8 +49,9 @@ export type ScenarioStep = StepValues & ({ edit: EditName } | { event: EventName
 
 function createNameArbitrary<Name extends string>(weights: Record<Name, number>) {
   const choices = [];
-  for (const name in weights)
+  for (const name in weights) {
     choices.push({ arbitrary: fc.constant<Name>(name), weight: weights[name] });
+  }
   return fc.oneof(...choices);
 }
 
