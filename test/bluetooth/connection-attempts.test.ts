@@ -95,7 +95,7 @@ describe.each(PROFILES)('%s', (profile) => {
     expect(classroom.getStatus('w1')).toBe('calm');
   });
 
-  test('reconnects two watches that drop 1 s apart, then return together', async () => {
+  test('reconnects two watches that return together after dropping 1 s apart', async () => {
     const { simulator, listLiveWatchIds } = await setUpOpenDashboard(profile, repeatWatch(2));
     simulator.updateWatch('w1', { isInRange: false });
     await advanceTime(1000);

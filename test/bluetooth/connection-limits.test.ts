@@ -39,6 +39,52 @@ describe.each(PROFILES)('%s', (profile) => {
     });
   });
 
+  describe('when another class has taken the slot of a watch in the running class session', () => {
+    async function setUpTakenSlot() {
+      const watches = [...repeatWatch(7), ...repeatWatch(3, { classId: 'class-b' })];
+      const classroom = await setUpOpenDashboard(profile, watches);
+      classroom.classMonitor.startClassSession('class-a');
+      classroom.openDashboard('class-b');
+      classroom.simulator.updateWatch('w1', { isInRange: false });
+      await advanceTime(10_000);
+      return classroom;
+    }
+
+    // Freeing the slot adds one 250 ms scan batch to the usual 3 s.
+    test('shows that watch live within 3250 ms of its return', async () => {
+      const { simulator, getStatus } = await setUpTakenSlot();
+
+      simulator.updateWatch('w1', { isInRange: true });
+      await advanceTime(3250);
+
+      expect(getStatus('w1')).toBe('calm');
+    });
+
+    test('retries that watch after a failed attempt', async () => {
+      const { simulator, getStatus } = await setUpTakenSlot();
+
+      simulator.updateWatch('w1', { isInRange: true, connectFailureCount: 1 });
+      await advanceTime(15_000);
+
+      expect(getStatus('w1')).toBe('calm');
+    });
+
+    test('preempts only the last connected watch of the other class', async () => {
+      const classroom = await setUpTakenSlot();
+
+      classroom.simulator.updateWatch('w1', { isInRange: true });
+      await advanceTime(10_000);
+
+      expect(classroom.listOverLimitWatchIds()).toEqual(['w9', 'w10']);
+    });
+
+    test('preempts nothing while that watch is absent', async () => {
+      const classroom = await setUpTakenSlot();
+
+      expect(classroom.listOverLimitWatchIds()).toEqual(['w1', 'w10']);
+    });
+  });
+
   test('reports no absent watch as over the limit while a slot is free', async () => {
     const watches = [...repeatWatch(7), ...repeatWatch(5, { isInRange: false })];
 

@@ -149,6 +149,29 @@ describe.each(PROFILES)('%s', (profile) => {
     expect(getStatus('w1')).toBe('low');
   });
 
+  describe.each([-3_600_000, 3_600_000])('after a system time change of %d ms', (offsetMs) => {
+    test('keeps the age of the last packet', async () => {
+      const { clock, getLink } = await setUpSilentWatch();
+      await advanceTime(2000);
+
+      jest.setSystemTime(Date.now() + offsetMs);
+
+      expect(clock.getNowMs() - getLink('w1').lastSeenAtMs).toBe(2000);
+    });
+
+    test('adds only the elapsed time to the total', async () => {
+      const { classMonitor, simulator, getFidgetMs } = await setUpSilentWatch();
+      classMonitor.startClassSession('class-a');
+      simulator.sendPacket('w1', 'low');
+      await advanceTime(2000);
+
+      jest.setSystemTime(Date.now() + offsetMs);
+      simulator.sendPacket('w1', 'low');
+
+      expect(getFidgetMs('s1')).toBe(2000);
+    });
+  });
+
   test('does not advance the last-seen time for a reconnection', async () => {
     const { simulator, getLink } = await setUpSilentWatch();
 

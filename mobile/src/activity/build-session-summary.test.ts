@@ -22,7 +22,9 @@ function createClassSession(readings: TimedState[], endedAtMs: number) {
   };
 }
 
-function summarizeStudent(classSession: ReturnType<typeof createClassSession>, studentId = 'ab') {
+type EndedClassSession = ReturnType<typeof createClassSession>;
+
+function summarizeStudent(classSession: EndedClassSession, studentId = 'ab') {
   return buildSessionSummary(classSession, [createStudentRow(studentId)]).students[0];
 }
 
@@ -108,7 +110,7 @@ describe('for any sequence of readings', () => {
       return createClassSession(readings, nowMs + finalGapMs);
     });
 
-  function assertProperty(assertion: (classSession: ClassSession) => void) {
+  function assertProperty(assertion: (classSession: EndedClassSession) => void) {
     fc.assert(fc.property(classSessionArbitrary, assertion), { seed: 1, numRuns: 300 });
   }
 

@@ -144,7 +144,7 @@ export function createClassMonitor(dependencies: ClassMonitorDependencies): Clas
     startClassSession,
     endClassSession,
     dismissBackgroundGap,
-    subscribeToAlerts: sustainedHighAlert.subscribe,
+    subscribeToAlerts: sustainedHighAlert.subscribeToAlerts,
     dispose: () => {
       isDisposed = true;
       unsubscribeFromRoster();

@@ -9,19 +9,22 @@ interface TargetCriteria {
   hasOpenScreen: boolean;
 }
 
+function listClassWatchIds(snapshot: Snapshot, classId: string | null): string[] {
+  if (classId === null) return [];
+  return listClassStudents(snapshot, classId).flatMap(({ watchId }) => watchId ?? []);
+}
+
 /** Targets the watches of `runningClassId`, then those of `lastOpenedClassId`, in roster order. */
 export function selectWatchTargets(
   snapshot: Snapshot,
   { runningClassId, lastOpenedClassId, hasOpenScreen }: TargetCriteria,
 ): WatchTargets {
-  const targetWatchIds = [...new Set([runningClassId, lastOpenedClassId])]
-    .filter((classId) => classId !== null)
-    .flatMap((classId) => listClassStudents(snapshot, classId))
-    .map(({ watchId }) => watchId)
-    .filter((watchId) => watchId !== null);
+  const priorityWatchIds = listClassWatchIds(snapshot, runningClassId);
+  const lastOpenedWatchIds = listClassWatchIds(snapshot, lastOpenedClassId);
   return {
     ownedWatches: snapshot.watches,
-    targetWatchIds,
+    targetWatchIds: [...new Set([...priorityWatchIds, ...lastOpenedWatchIds])],
+    priorityWatchIds,
     isConnectingEnabled: hasOpenScreen || runningClassId !== null,
   };
 }

@@ -4,7 +4,7 @@ import { createSustainedHighAlert } from './sustained-high-alert';
 function setUpAlert() {
   const alert = createSustainedHighAlert();
   const listener = jest.fn();
-  const unsubscribe = alert.subscribe(listener);
+  const unsubscribe = alert.subscribeToAlerts(listener);
   const addReadings = (studentId: string, readings: TimedState[]) =>
     readings.forEach(([receivedAtMs, state]) =>
       alert.addReading(studentId, { state, receivedAtMs }),

@@ -11,7 +11,7 @@ export interface SustainedHighAlert {
   /** Discards the high time of `studentId`. The interval since the last alert still applies. */
   resetEpisode: (studentId: string) => void;
   /** Returns the unsubscribe function. */
-  subscribe: (listener: AlertListener) => () => void;
+  subscribeToAlerts: (listener: AlertListener) => () => void;
 }
 
 export function createSustainedHighAlert(): SustainedHighAlert {
@@ -44,10 +44,10 @@ export function createSustainedHighAlert(): SustainedHighAlert {
     episodesByStudentId.delete(studentId);
   }
 
-  function subscribe(listener: AlertListener): () => void {
+  function subscribeToAlerts(listener: AlertListener): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
-  return { addReading, resetEpisode, subscribe };
+  return { addReading, resetEpisode, subscribeToAlerts };
 }

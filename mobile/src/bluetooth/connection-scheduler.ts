@@ -38,6 +38,7 @@ export function createConnectionScheduler(
   const { clock, links, registry, onChange } = dependencies;
   let ownedWatches: Watch[] = [];
   let targets: Watch[] = [];
+  let priorityWatchIds: string[] = [];
   let isConnectingEnabled = false;
   let overLimit = NO_OVER_LIMIT;
   const pool = createConnectionPool({
@@ -59,6 +60,7 @@ export function createConnectionScheduler(
     requests.updateRequest();
     return {
       targets,
+      priorityWatchIds,
       slots: pool.listSlots(),
       devices: registry.listDevices(),
       waitingRequest: requests.getWaitingRequest(),
@@ -79,6 +81,7 @@ export function createConnectionScheduler(
       const deletedWatches = ownedWatches.filter(({ id }) => !watchesById.has(id));
       const formerTargets = targets.filter(({ id }) => !watchTargets.targetWatchIds.includes(id));
       ownedWatches = watchTargets.ownedWatches;
+      priorityWatchIds = watchTargets.priorityWatchIds;
       isConnectingEnabled = watchTargets.isConnectingEnabled;
       targets = watchTargets.targetWatchIds.flatMap((id) => watchesById.get(id) ?? []);
       for (const { id } of [...formerTargets, ...deletedWatches]) releaseWatch(id);

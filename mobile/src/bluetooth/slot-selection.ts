@@ -18,6 +18,8 @@ export type ConnectionRequest =
 export interface SlotState {
   /** In order of priority. */
   targets: Watch[];
+  /** The targets that may take the slot of any other target. */
+  priorityWatchIds: string[];
   slots: Slot[];
   devices: ScannedDevice[];
   /** The user's request, while it has no slot. */
@@ -40,6 +42,10 @@ export function isTarget(targets: Watch[], watchId: string | null): boolean {
   return targets.some(({ id }) => id === watchId);
 }
 
+function isPriorityTarget({ priorityWatchIds }: SlotState, watchId: string | null): boolean {
+  return priorityWatchIds.some((id) => id === watchId);
+}
+
 export function listMissingTargets({ targets, slots }: SlotState): Watch[] {
   return targets.filter(({ id }) => !slots.some((slot) => slot.watchId === id));
 }
@@ -57,11 +63,23 @@ export function hasAvailableSlot(state: SlotState): boolean {
   return state.slots.length < MAX_CONNECTIONS || findSpareSlot(state) !== undefined;
 }
 
+/** Finds the slot that a priority target may take. */
+function findLowPrioritySlot(state: SlotState): Slot | undefined {
+  const targets = state.targets.filter(({ id }) => !isPriorityTarget(state, id));
+  return findLastTargetSlot({ ...state, targets });
+}
+
+/** Returns the missing targets that would get a slot if they advertised now. */
+function listEligibleTargets(state: SlotState): Watch[] {
+  if (!state.isConnectingEnabled) return [];
+  const missingTargets = listMissingTargets(state);
+  if (hasAvailableSlot(state)) return missingTargets;
+  if (!findLowPrioritySlot(state)) return [];
+  return missingTargets.filter(({ id }) => isPriorityTarget(state, id));
+}
+
 export function isScanNeeded(state: SlotState): boolean {
-  if (state.waitingRequest) return true;
-  return (
-    state.isConnectingEnabled && hasAvailableSlot(state) && listMissingTargets(state).length > 0
-  );
+  return state.waitingRequest !== null || listEligibleTargets(state).length > 0;
 }
 
 function listConnectableDevices({ devices, slots, nowMs }: SlotState): ScannedDevice[] {
@@ -89,15 +107,33 @@ function findRequestedCandidate(state: SlotState): Candidate | undefined {
   return device && { device, watchId: null };
 }
 
-/** Prefers the first target that has not failed, then the one that failed longest ago. */
-function findTargetCandidate(state: SlotState): Candidate | undefined {
-  if (!state.isConnectingEnabled) return undefined;
-  const devices = listConnectableDevices(state);
-  const candidates = listMissingTargets(state).flatMap((watch) => listCandidates(devices, watch));
+/** Prefers the first candidate that has not failed, then the one that failed longest ago. */
+function findNextCandidate(candidates: Candidate[], nowMs: number): Candidate | undefined {
   const getFailureTimeMs = ({ device }: Candidate): number => device.failedAttemptAtMs ?? -Infinity;
   const earliestFailureTimeMs = Math.min(...candidates.map(getFailureTimeMs));
-  if (state.nowMs - earliestFailureTimeMs < RETRY_INTERVAL_MS) return undefined;
+  if (nowMs - earliestFailureTimeMs < RETRY_INTERVAL_MS) return undefined;
   return candidates.find((candidate) => getFailureTimeMs(candidate) === earliestFailureTimeMs);
+}
+
+function findTargetCandidate(state: SlotState): Candidate | undefined {
+  const devices = listConnectableDevices(state);
+  const candidates = listEligibleTargets(state).flatMap((watch) => listCandidates(devices, watch));
+  // A priority target goes first even after a failure, or it would lose the slot that it preempted.
+  const priorityCandidates = candidates.filter(({ watchId }) => isPriorityTarget(state, watchId));
+  return (
+    findNextCandidate(priorityCandidates, state.nowMs) ?? findNextCandidate(candidates, state.nowMs)
+  );
+}
+
+/** Finds the connected target that must give its slot to `watchId`. */
+function findTargetSlotToPreempt(
+  state: SlotState,
+  { watchId, isRequested }: { watchId: string | null; isRequested: boolean },
+): Slot | undefined {
+  if (isRequested && (watchId === null || isTarget(state.targets, watchId))) {
+    return findLastTargetSlot(state);
+  }
+  return isPriorityTarget(state, watchId) ? findLowPrioritySlot(state) : undefined;
 }
 
 /** Returns the next step towards connecting one more watch, or null if there is none now. */
@@ -115,9 +151,8 @@ export function selectSlotAction(state: SlotState): SlotAction | null {
   const isFull = state.slots.length >= MAX_CONNECTIONS;
 
   if (isFull || state.isAtDeviceLimit) {
-    const canPreemptTarget =
-      candidate === requestedCandidate && (watchId === null || isTarget(state.targets, watchId));
-    const slot = findSpareSlot(state) ?? (canPreemptTarget ? findLastTargetSlot(state) : undefined);
+    const isRequested = candidate === requestedCandidate;
+    const slot = findSpareSlot(state) ?? findTargetSlotToPreempt(state, { watchId, isRequested });
     if (slot) return { type: 'release', deviceId: slot.deviceId };
   }
   // The device's limit is only inferred, so attempts continue at it.

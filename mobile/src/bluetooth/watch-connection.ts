@@ -34,7 +34,7 @@ export function openWatchConnection(options: WatchConnectionOptions): WatchConne
   let disconnectionSubscription: Subscription | undefined;
   let stopStream: (() => void) | undefined;
 
-  function close(): void {
+  function closeConnection(): void {
     isClosed = true;
     clearTimeout(identifyTimeout);
     disconnectionSubscription?.remove();
@@ -45,7 +45,7 @@ export function openWatchConnection(options: WatchConnectionOptions): WatchConne
 
   function handleFailure(): void {
     if (isClosed) return;
-    close();
+    closeConnection();
     onFailure(stage);
   }
 
@@ -63,7 +63,7 @@ export function openWatchConnection(options: WatchConnectionOptions): WatchConne
   async function connectWatch(): Promise<void> {
     await bleClient.connectToDevice(deviceId, { timeout: CONNECT_TIMEOUT_MS });
     // On Android the native attempt starts asynchronously, so an early cancellation can miss it.
-    if (isClosed) close();
+    if (isClosed) closeConnection();
     else await identifyWatch();
   }
 
@@ -82,6 +82,6 @@ export function openWatchConnection(options: WatchConnectionOptions): WatchConne
         onFailure: handleFailure,
       });
     },
-    close,
+    close: closeConnection,
   };
 }

@@ -54,6 +54,8 @@ export interface WatchTargets {
   ownedWatches: Watch[];
   /** The watches to keep connected, in order of priority. */
   targetWatchIds: string[];
+  /** The targets that take the slot of another target when none is free. */
+  priorityWatchIds: string[];
   /** When false, existing connections stay, but no scan or attempt starts for a missing target. */
   isConnectingEnabled: boolean;
 }
@@ -132,7 +134,12 @@ export function createWatchMonitor(dependencies: BluetoothDependencies): WatchMo
     requestPermission: adapter.requestPermission,
     dispose: () => {
       adapter.dispose();
-      scheduler.setTargets({ ownedWatches: [], targetWatchIds: [], isConnectingEnabled: false });
+      scheduler.setTargets({
+        ownedWatches: [],
+        targetWatchIds: [],
+        priorityWatchIds: [],
+        isConnectingEnabled: false,
+      });
       pairing.closePairing();
     },
   };

@@ -61,7 +61,7 @@ test('restarts the sequence numbers after a reboot', async () => {
   expect(events).toEqual([toValue([1, 0, 0, 0])]);
 });
 
-test('delivers a packet, then error 2, to a removed monitor', async () => {
+test('delivers a late packet before error 2 to a removed monitor', async () => {
   const { startMonitor } = await setUpSimulator('android');
   const { events, subscription } = await startMonitor();
 
