@@ -42,6 +42,8 @@ test.each([
   ['a footer', 'Mira Oakes\nTheo Quist\nTotal: 2'],
   ['mail recipients', 'Mira Oakes <mira@example.org>, Theo Quist theo@example.org'],
   ['quoted recipients', '"Oakes, Mira" <m@example.org>, "Quist, Theo" <t@example.org>'],
+  ['a role under each name', 'Mira Oakes\nStudent\nTheo Quist\nStudent'],
+  ['names without a space', 'MiraOakes\nTheo\u200BQuist'],
   ['an unbalanced quote', '"Mira Oakes\nTheo Quist'],
 ])('reads a list with %s', (_, text) => {
   expect(parseDisplayNames(text)).toEqual(['MO', 'TQ']);
@@ -52,6 +54,7 @@ test.each([
   ['an ID column first', 'S7001;Mira;Oakes\nS7002;Theo;Quist'],
   ['a middle initial column', 'Mira,J,Oakes\nTheo,,Quist'],
   ['quoted names', '7001,"Oakes, Mira"\n7002,"Quist, Theo"'],
+  ['a role column', 'Mira Oakes\tStudent\nTheo Quist\tStudent'],
   ['a notes column', 'Mira Oakes\tFront row\nTheo Quist\t'],
   ['a line break in a note', 'Mira\tOakes\t"Front row\nLikes trains"\nTheo\tQuist\t'],
 ])('reads spreadsheet cells with %s', (_, text) => {
@@ -84,6 +87,7 @@ test.each([
   ['a class column', 'Elm,Mira,Oakes\nElm,Theo,Quist\nElm,Uma,Varga', ['MO', 'TQ', 'UV']],
   ['a shared surname', 'Mira,Oakes\nTheo,Oakes\nUma,Oakes', ['MO', 'TO', 'UO']],
   ['a note after a comma', 'Mira Oakes, IEP\nTheo Quist\nUma Varga', ['MO', 'TQ', 'UV']],
+  ['typed rows', 'Oakes, Mira, Bus\nQuist, Theo, Car\nVarga, Uma, Bus', ['MO', 'TQ', 'UV']],
   ['double surnames', 'Ruiz Soto, Ana Luz\nPaz Mora, Eva', ['AR', 'EP']],
   ['surnames that resemble headers', 'Child, Mira\nLast, Theo', ['MC', 'TL']],
 ])('finds each student in %s', (_, text, expectedNames) => {
@@ -103,11 +107,13 @@ test.each([
   ['e\u0301lodie O\u0308zkan', 'ÉÖ'],
   ['ʻIolana Kealoha', 'IK'],
   ['Лев Орлов', 'ЛО'],
+  ['王小明', '王小'],
+  ['김민준', '김민'],
 ])('abbreviates %s as %s', (text, expectedName) => {
   expect(parseDisplayNames(text)).toEqual([expectedName]);
 });
 
-test.each(['MO', 'T.Q.', 'JR', 'Zee', '小明'])('keeps the single word %s', (text) => {
+test.each(['MO', 'T.Q.', 'JR', 'Zee', 'DeShawn', '小明'])('keeps the single word %s', (text) => {
   expect(parseDisplayNames(text)).toEqual([text]);
 });
 

@@ -1,5 +1,5 @@
 import { abbreviateName, type NameOrder } from './paste/abbreviate-name';
-import { isTableHeader } from './paste/column-headers';
+import { findTableHeaderIndex } from './paste/column-headers';
 import { numberRepeatedNames } from './paste/number-repeated-names';
 import { readListNames } from './paste/read-list-names';
 import { readTableNames } from './paste/read-table-names';
@@ -26,7 +26,7 @@ export function isRosterTextTooLarge(text: string): boolean {
  */
 export function parseRosterText(text: string, nameOrder: NameOrder = 'givenFirst'): ParsedName[] {
   const lines = splitLines(text);
-  const headerIndex = lines.findIndex(isTableHeader);
+  const headerIndex = findTableHeaderIndex(lines);
   const sourceNames =
     headerIndex === -1 ? readListNames(lines, nameOrder) : readTableNames(lines.slice(headerIndex));
 

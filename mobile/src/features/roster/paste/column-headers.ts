@@ -18,8 +18,20 @@ export function classifyHeader(header: string): NameColumn | null {
   return null;
 }
 
+/** Returns the index of the table header in `lines`, or -1 if there is none. */
+export function findTableHeaderIndex(lines: string[]): number {
+  // With the role "Student" in a column, every row resembles a header.
+  const hasRoleColumn = lines.filter(isTableHeader).length > Math.max(1, lines.length / 2);
+  return hasRoleColumn ? -1 : lines.findIndex(isTableHeader);
+}
+
+/** Returns the index of the heading above a list, or -1. A repeated "Student" is a role instead. */
+export function findListHeadingIndex(lines: string[]): number {
+  return lines.filter(isNameHeader).length === 1 ? lines.findIndex(isNameHeader) : -1;
+}
+
 /** Returns whether `line` has several column headers, including one for students' names. */
-export function isTableHeader(line: string): boolean {
+function isTableHeader(line: string): boolean {
   const headers = line.split(/[\t|;,]| {2}/).filter((cell) => /[a-z]/i.test(cell));
   if (headers.length < 2) return false;
   const nameHeaders = headers.filter((header) => classifyHeader(header) !== null);

@@ -1,5 +1,5 @@
 import type { NameOrder } from './abbreviate-name';
-import { isNameHeader } from './column-headers';
+import { findListHeadingIndex } from './column-headers';
 import { removeAnnotations } from './extract-name';
 import { extractNameCells, hasSeveralWords } from './extract-name-cells';
 import { detectDelimiter, parseRows, TYPED_COMMA } from './parse-rows';
@@ -11,7 +11,7 @@ const INITIALS_LIST_PATTERN = /^[A-Z]{2}(?: [A-Z]{2})+$/;
 /** Returns the names in `lines` that have no table header: a typed list or spreadsheet cells. */
 export function readListNames(lines: string[], nameOrder: NameOrder): string[] {
   const listLines = lines
-    .slice(lines.findIndex(isNameHeader) + 1)
+    .slice(findListHeadingIndex(lines) + 1)
     .flatMap((line) => removeAnnotations(line).trim().split(INLINE_MARKER_PATTERN));
   return readDelimitedNames(listLines, nameOrder)
     .flatMap((name) => name.split(INITIALS_LIST_PATTERN.test(name) ? ' ' : CONJUNCTION_PATTERN))
@@ -32,8 +32,14 @@ function hasNamePerCell(rows: string[][], delimiter: string): boolean {
   const isSingleRow = rows.length === 1;
   if (cells.every(isSingleRow ? hasSeveralWords : isCapitalizedFullName)) return true;
 
-  const canBeEnumeration = isSingleRow || delimiter === TYPED_COMMA;
+  const canBeEnumeration = isSingleRow || (delimiter === TYPED_COMMA && !hasAttributeColumn(rows));
   return canBeEnumeration && splitRows.filter(isEnumeration).flat().length > cells.length / 2;
+}
+
+/** True for rows such as "Brightwell, Ava, Female", whose third cell repeats a value. */
+function hasAttributeColumn(rows: string[][]): boolean {
+  const thirdCells = rows.flatMap((cells) => cells[2] ?? []);
+  return new Set(thirdCells).size < thirdCells.length;
 }
 
 /** Where most `rows` have no comma, the text after a full name is a note and not a given name. */
