@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppRegistry, PermissionsAndroid } from 'react-native';
 
 import { mockNativeBleModule } from './platform/mock-native-ble-module';
+import { signIn } from './support/account-steps';
 import { advanceTime, pressButton } from './support/user-actions';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -51,12 +52,6 @@ async function launchApp() {
   await advanceTime(0);
 }
 
-async function signIn() {
-  fireEvent.changeText(screen.getByLabelText('Email'), 'teacher@school.example');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'sample-password');
-  await pressButton('Sign in');
-}
-
 beforeEach(async () => {
   jest.useFakeTimers();
   process.env.EXPO_PUBLIC_API_URL = API_URL;
@@ -68,12 +63,17 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
+test('keeps the splash screen from hiding by itself', async () => {
+  await launchApp();
+
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
+});
+
 test('holds the splash screen while the token loads', async () => {
   SecureStore.getItemAsync.mockReturnValue(new Promise(() => undefined));
 
   await launchApp();
 
-  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
   expect(SplashScreen.hide).not.toHaveBeenCalled();
 });
 

@@ -2,6 +2,7 @@ import { createHttpAuthService } from '@classroom/mobile/src/api/http-auth-servi
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { enterCredentials, signIn } from '../support/account-steps';
 import { setDeviceStatus, triggerSync } from '../support/device-events';
 import { getButton } from '../support/queries';
 import {
@@ -9,7 +10,7 @@ import {
   renderClassMenuItem,
   renderConnectedDashboard,
 } from '../support/render-application';
-import { CREDENTIALS, ROOM_4, seedAccount } from '../support/seed-account';
+import { ROOM_4, seedAccount } from '../support/seed-account';
 import { createTestDevice } from '../support/test-device';
 import {
   advanceTime,
@@ -24,17 +25,6 @@ async function renderSignIn() {
   await seedAccount(device, ROOM_4);
   await renderApplication(device.services);
   return device;
-}
-
-async function enterCredentials(overrides = {}) {
-  const { email, password } = { ...CREDENTIALS, ...overrides };
-  await enterText('Email', email);
-  await enterText('Password', password);
-}
-
-async function signIn(overrides = {}) {
-  await enterCredentials(overrides);
-  await pressButton('Sign in');
 }
 
 describe('sign-in', () => {

@@ -76,6 +76,19 @@ describe('dashboard banners', () => {
     expect(screen.getByRole('status')).toHaveTextContent(/Not connected: S9, S10\.$/);
   });
 
+  test('list the students past a device limit of 3 connections', async () => {
+    const displayNames = ['S1', 'S2', 'S3', 'S4', 'S5'];
+    const device = await renderDashboard({
+      classes: { 'Room 4': displayNames },
+      watches: displayNames,
+    });
+    device.bleManager.updateDevice({ connectionLimit: 3 });
+
+    await streamPackets(device, { 'Watch 1': 'calm' }, 28_000);
+
+    expect(screen.getByRole('status')).toHaveTextContent(/Not connected: S4, S5\.$/);
+  });
+
   test('allow the watches 10 seconds to start reporting', async () => {
     await renderDashboard();
 

@@ -146,6 +146,15 @@ describe('the dashboard', () => {
     expect(getButton('Add class')).toBeOnTheScreen();
   });
 
+  test('shows no toast for two GATT 133 failures', async () => {
+    const device = await renderDashboard();
+    device.bleManager.updateWatch('Watch 1', { connectFailureCount: 2 });
+
+    await advanceTime(23_000);
+
+    expect(device.listToasts()).toEqual([]);
+  });
+
   test('goes live after an offline launch', async () => {
     const device = await renderHome(ROOM_4);
     await setDeviceStatus(device, { isOnline: false });

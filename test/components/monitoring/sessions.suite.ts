@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { signOut } from '../support/account-steps';
 import { streamPackets } from '../support/device-events';
 import { getButton, getStudent } from '../support/queries';
 import {
@@ -23,12 +24,6 @@ async function startArtSession() {
   await navigateBack();
   await openDashboard('Art');
   await pressButton('Start session');
-}
-
-async function signOut() {
-  await navigateBack();
-  await pressButton('Settings');
-  await pressButton('Sign out');
 }
 
 describe('a class session', () => {
@@ -129,6 +124,7 @@ describe('a class session', () => {
 
   test('adds a warning to sign-out', async () => {
     const device = await renderRunningSession();
+    await navigateBack();
 
     await signOut();
 
@@ -137,6 +133,7 @@ describe('a class session', () => {
 
   test('leaves no connection after sign-out', async () => {
     const { bleManager } = await renderRunningSession();
+    await navigateBack();
 
     await signOut();
 
@@ -175,6 +172,7 @@ describe('the wake lock', () => {
 
   test('is released at sign-out', async () => {
     const device = await renderRunningSession();
+    await navigateBack();
 
     await signOut();
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { signIn, signOut } from '../support/account-steps';
 import { setDeviceStatus, streamPackets } from '../support/device-events';
 import { getHeading, getRowValue, getStudent, listLabels, queryButton } from '../support/queries';
 import { relaunchApplication, renderConnectedDashboard } from '../support/render-application';
-import { openDeepLink } from '../support/system-events';
+import { navigateBack, openDeepLink } from '../support/system-events';
 import { advanceTime, pressButton } from '../support/user-actions';
 
 /** Ends a 30 s class session: AB is high 4 s, calm 13 s, high 6 s and low 5 s. CD sends nothing. */
@@ -68,6 +69,18 @@ describe('the session summary', () => {
     await pressButton('Start session');
 
     expect(queryButton('Session summary')).toBeNull();
+  });
+
+  test('is empty after a sign-out', async () => {
+    const { ids } = await renderSummary();
+    await pressButton('Done');
+    await navigateBack();
+    await signOut();
+
+    await signIn();
+    await openDeepLink(`/classes/${ids['Room 4']}/summary`);
+
+    expect(getHeading('No summary yet')).toBeOnTheScreen();
   });
 
   test('is empty after a relaunch', async () => {

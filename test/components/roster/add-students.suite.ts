@@ -14,8 +14,9 @@ import {
 const NAME_LABEL = 'Initials or nickname';
 
 async function renderNewStudentForm(watches = []) {
-  await renderClassMenuItem('Roster', { classes: { 'Room 4': [] }, watches });
+  const device = await renderClassMenuItem('Roster', { classes: { 'Room 4': [] }, watches });
   await pressButton('Add student');
+  return device;
 }
 
 async function addStudent(displayName: string) {
@@ -32,6 +33,14 @@ describe('adding students one by one', () => {
     await navigateBack();
 
     expect(listLabels(/, No watch$/)).toEqual(['CD, No watch', 'AB, No watch']);
+  });
+
+  test('constructs no BLE client', async () => {
+    const { bleManager } = await renderNewStudentForm();
+
+    await addStudent('AB');
+
+    expect(bleManager.getStatistics().isClientConstructed).toBe(false);
   });
 
   test('clears the field for the next name', async () => {
