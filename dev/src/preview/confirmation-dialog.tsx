@@ -15,10 +15,11 @@ const BUTTON_STYLE = { flexGrow: 1, minWidth: '47%' } as const;
 export function ConfirmationDialog({ feedback }: { feedback: Feedback }): ReactNode {
   const confirmation = useStore(feedback.store, (state) => state.confirmation);
   if (!confirmation) return null;
-  const { title, message, cancelLabel, confirmLabel, isDestructive, resolve } = confirmation;
+  const { title, message, cancelLabel, confirmLabel, isDestructive, resolveConfirmation } =
+    confirmation;
 
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => resolve(false)}>
+    <Modal transparent aria-label={title} onRequestClose={() => resolveConfirmation(false)}>
       <YStack
         flex={1}
         alignItems="center"
@@ -34,13 +35,13 @@ export function ConfirmationDialog({ feedback }: { feedback: Feedback }): ReactN
               label={cancelLabel}
               variant="secondary"
               style={BUTTON_STYLE}
-              onPress={() => resolve(false)}
+              onPress={() => resolveConfirmation(false)}
             />
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
               style={BUTTON_STYLE}
-              onPress={() => resolve(true)}
+              onPress={() => resolveConfirmation(true)}
             />
           </XStack>
         </FloatingSurface>

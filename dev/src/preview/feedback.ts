@@ -9,7 +9,7 @@ const MAX_LOG_ENTRY_COUNT = 20;
 
 interface FeedbackState {
   toast: Toast | null;
-  confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
+  confirmation: (Confirmation & { resolveConfirmation: (isConfirmed: boolean) => void }) | null;
   /** Newest first. */
   logEntries: { id: number; timeMs: number; message: string }[];
 }
@@ -49,13 +49,13 @@ export function createFeedback(): Feedback {
   }
 
   function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-    store.getState().confirmation?.resolve(false);
-    return new Promise((resolvePromise) => {
-      function resolve(isConfirmed: boolean): void {
+    store.getState().confirmation?.resolveConfirmation(false);
+    return new Promise((resolve) => {
+      function resolveConfirmation(isConfirmed: boolean): void {
         store.setState({ confirmation: null });
-        resolvePromise(isConfirmed);
+        resolve(isConfirmed);
       }
-      store.setState({ confirmation: { ...confirmation, resolve } });
+      store.setState({ confirmation: { ...confirmation, resolveConfirmation } });
     });
   }
 

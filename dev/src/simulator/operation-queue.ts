@@ -2,15 +2,15 @@
  * Calls `start` when it is the operation's turn. The function that `start` receives, which is also
  * the return value, removes the operation from the queue.
  */
-export type EnqueueOperation = (start: (dequeue: () => void) => void) => () => void;
+export type EnqueueOperation = (start: (dequeueOperation: () => void) => void) => () => void;
 
 export function createOperationQueue({ isSerial }: { isSerial: boolean }): EnqueueOperation {
   const operations: (() => void)[] = [];
 
   return (start) => {
-    const operation = (): void => start(dequeue);
+    const operation = (): void => start(dequeueOperation);
 
-    function dequeue(): void {
+    function dequeueOperation(): void {
       const index = operations.indexOf(operation);
       if (index === -1) return;
       operations.splice(index, 1);
@@ -19,6 +19,6 @@ export function createOperationQueue({ isSerial }: { isSerial: boolean }): Enque
 
     operations.push(operation);
     if (!isSerial || operations.length === 1) operation();
-    return dequeue;
+    return dequeueOperation;
   };
 }
