@@ -13,7 +13,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       <EmptyState
         illustration={<IconIllustration icon={TriangleAlert} />}
         title="Something went wrong"
-        message="This screen couldn’t be shown. Your classes and any running session are safe."
+        message="Your classes and any running session are safe."
       >
         <Button label="Try again" onPress={() => void retry()} />
       </EmptyState>

@@ -46,7 +46,7 @@ function ClassSummary({ classRow }: { classRow: Class }): ReactNode {
         ))}
       </ListGroup>
       <ScreenCaption>
-        {'Kept until you start a new session or close the app.\nNever uploaded.'}
+        Never uploaded. Kept until you start a new session or close the app.
       </ScreenCaption>
     </Screen>
   );
