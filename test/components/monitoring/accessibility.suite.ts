@@ -65,6 +65,15 @@ describe('font scale', () => {
   });
 });
 
+// In Yoga, unlike CSS, a growing count would push the session controls out of the row.
+test('the counts do not grow in the single-row header of a tablet', async () => {
+  setWindow({ width: 1180, height: 820 });
+
+  await renderDashboard();
+
+  expect(screen.getByLabelText('0 Calm')).toHaveStyle({ flexGrow: 0 });
+});
+
 describe('the pulse', () => {
   afterEach(() => {
     useReducedMotion.mockReturnValue(false);

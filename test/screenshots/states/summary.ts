@@ -31,6 +31,15 @@ export const SUMMARY_STATES: ScreenStates = {
     await app.tapControl('End session');
     await app.waitForText('42 sec');
   },
+  'summary-discreet-view': async (app) => {
+    await openDashboard(app);
+    await app.tapControl('Dashboard options');
+    await app.tapControl('Discreet view', 'switch');
+    await app.tapControl('Done');
+    await runShortSession(app);
+    await app.tapControl('End session');
+    await app.waitForText('Never uploaded');
+  },
   'summary-class-no-data': openSummaryWithoutData,
   'summary-student-no-data': async (app) => {
     await openSummaryWithoutData(app);
