@@ -4,8 +4,8 @@ import { YStack } from 'tamagui';
 
 import { getSignalBarCount } from '../../bluetooth/signal-bars';
 import type { DiscoveredWatch } from '../../bluetooth/watch-monitor';
-import { InlineMessage } from '../../ui/inline-message';
 import { ListGroup } from '../../ui/list-group';
+import { RowError } from '../../ui/row-error';
 import { Section } from '../../ui/section';
 import { UNREACHABLE_WATCH_HINT } from '../watch-status/connection-labels';
 import { type PairingAttempt, usePairWatch } from './use-pair-watch';
@@ -57,11 +57,7 @@ export function NewWatchList({ discoveredWatches, onPaired }: NewWatchListProps)
                 isBusy={status === 'connecting'}
                 onPress={() => void handlePair(deviceId)}
               />
-              {errorMessage ? (
-                <YStack paddingHorizontal={16} paddingBottom={12}>
-                  <InlineMessage kind="error" message={errorMessage} />
-                </YStack>
-              ) : null}
+              {errorMessage ? <RowError message={errorMessage} /> : null}
             </YStack>
           );
         })}

@@ -3,8 +3,8 @@ import { StyleSheet, TextInput } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { CheckboxMark } from '../../ui/checkbox-mark';
-import { InlineMessage } from '../../ui/inline-message';
 import { ListRow } from '../../ui/list-row';
+import { RowError } from '../../ui/row-error';
 import { MAX_FONT_SCALE, Text } from '../../ui/text';
 import { FONT_FAMILIES } from '../../ui/theme/fonts';
 import { MIN_TOUCH_SIZE, RADII } from '../../ui/theme/metrics';
@@ -57,11 +57,7 @@ export function PastedNameRow({
           />
         ) : null}
       </ListRow>
-      {errorMessage ? (
-        <YStack paddingHorizontal={16} paddingBottom={12}>
-          <InlineMessage kind="error" message={errorMessage} />
-        </YStack>
-      ) : null}
+      {errorMessage ? <RowError message={errorMessage} /> : null}
     </YStack>
   );
 }
